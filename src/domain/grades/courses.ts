@@ -1,0 +1,38 @@
+import type { GradeEntry, Semester, Subject } from '../../types/records';
+import type { Transcript } from '../../types/transcript';
+import { compareText, groupBy } from '../../utils/collections';
+
+export interface SemesterRows {
+  semester: Semester;
+  entries: GradeEntry[];
+}
+
+/** Each semester with its rows, in the same order on every phone. */
+export function rowsBySemester({ semesters, entries }: Transcript): SemesterRows[] {
+  const groups = groupBy(entries, ({ semesterId }) => semesterId);
+  return semesters.map((semester) => ({
+    semester,
+    entries:
+      groups.get(semester.id)?.sort((a, b) => a.order - b.order || compareText(a.id, b.id)) ?? [],
+  }));
+}
+
+/** Titles name the same course whatever their case, spacing and separators. */
+export function titleKey(title: string): string {
+  return title
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s.,:_–-]/g, '');
+}
+
+/** The subjects for which no row of their semester stands yet, by name or by code. */
+export function ungradedSubjects(
+  subjects: readonly Subject[],
+  entries: readonly GradeEntry[],
+): Subject[] {
+  const groups = groupBy(entries, ({ semesterId }) => semesterId);
+  return subjects.filter(({ semesterId, name, code }) => {
+    const keys = [titleKey(name), titleKey(code ?? name)];
+    return !groups.get(semesterId)?.some(({ title }) => keys.includes(titleKey(title)));
+  });
+}

@@ -1,0 +1,68 @@
+/** Worked examples as each source publishes them. Rows read "credits grade". */
+export const PUBLISHED = [
+  {
+    institution: 'University of Mary Washington',
+    source:
+      'https://academics.umw.edu/registrar/degree-completion-requirements/babs-and-bls/computing-my-gpa/',
+    table: 'A=4 A-=3.7 B+=3.3 B=3 B-=2.7 C+=2.3 C=2 C-=1.7 D+=1.3 D=1 F=0 ZC=',
+    rows: '3 A, 3 B-, 3 D, 4 F',
+    decimals: 2,
+    rounding: 'truncate',
+    figure: '1.77',
+  },
+  {
+    institution: 'Washington State University',
+    source: 'https://registrar.wsu.edu/grades-and-gpa/',
+    table: 'A=4 A-=3.7 B+=3.3 B=3 B-=2.7 C+=2.3 C=2 C-=1.7 D+=1.3 D=1 F=0 P= S= H= M= U= I= W=',
+    rows: '3 B+, 4 C, 3 A',
+    decimals: 2,
+    rounding: 'half-up',
+    figure: '2.99',
+  },
+  {
+    institution: 'University of North Texas',
+    source: 'https://vpaa.unt.edu/advising/gpa/calculations',
+    table: 'A=4 B=3 C=2 D=1 F=0 I= P= NP= W=',
+    rows: '3 A, 3 B, 4 C, 3 D, 3 F',
+    decimals: 2,
+    rounding: 'half-up',
+    figure: '2.00',
+  },
+  {
+    institution: 'Monash University',
+    source: 'http://www.monash.edu.au/exams/gpa-wam.html',
+    table: 'HD=4 D=3 C=2 P=1 NP=0.7 N=0.3 WN=0',
+    rows: '6 C, 12 HD, 6 N, 6 HD, 24 HD, 6 WN, 6 P, 6 D, 6 HD',
+    decimals: 3,
+    rounding: 'half-up',
+    figure: '2.946',
+  },
+  {
+    institution: 'James Cook University',
+    source: 'https://www.jcu.edu.au/students/exams-and-results/grade-point-average-gpa',
+    table: 'HD=7 D=6 C=5 P=4 PC=3 SPC=3 N=1.5 X=0 WF=0',
+    rows: '3 C, 3 P',
+    decimals: 1,
+    rounding: 'half-up',
+    figure: '4.5',
+  },
+  {
+    institution: 'UNSW Global',
+    source:
+      'https://www.unswglobal.unsw.edu.au/hub/programs-courses/calculating-your-grade-point-average/',
+    table: 'A+=10 A=9.5 A-=9 B+=8.5 B=8 B-=7.5 C+=7 C=6.5 C-=6 D+=5.5',
+    rows: '10 B+, 12 A, 10 C+, 10 B-, 6 D+',
+    decimals: 1,
+    rounding: 'half-up',
+    figure: '7.9',
+  },
+  {
+    institution: 'VTU, CBCS (forum copy posted 2017)',
+    source: 'http://studychacha.com/discuss/376135-vtu-percentage-gpa-conversion.html',
+    table: 'O=10 S=9 A=8 B=7 C=6 D=5 E=4 F=0',
+    rows: '4 A, 4 C, 4 B, 3 O, 3 F, 3 C, 2 S, 2 C',
+    decimals: 2,
+    rounding: 'half-up',
+    figure: '6.48',
+  },
+] as const;
