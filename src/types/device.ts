@@ -1,5 +1,4 @@
-import type { ComponentType } from 'react';
-import type { PickerProps } from './picker';
+import type { Picker } from './picker';
 
 export type Unsubscribe = () => void;
 
@@ -67,6 +66,5 @@ export interface Device {
   lifecycle: Lifecycle;
   files: Files;
   hapticTap: () => void;
-  /** The date or time picker. It is open for as long as it is mounted. */
-  Picker: ComponentType<PickerProps>;
+  picker: Picker;
 }

@@ -1,4 +1,5 @@
 import type { LocalDate } from '@leeway/protocol/dates';
+import type { ComponentType } from 'react';
 
 export interface PickerProps {
   mode: 'date' | 'time';
@@ -9,4 +10,11 @@ export interface PickerProps {
   maxDate?: LocalDate;
   onPick: (value: string) => void;
   onCancel: () => void;
+}
+
+/** The date or time picker. It is open for as long as it is mounted. */
+export interface Picker {
+  Component: ComponentType<PickerProps>;
+  /** Android's picker is a dialog and picks once. Others are drawn inline, and pick as they turn. */
+  isDialog: boolean;
 }

@@ -1,0 +1,39 @@
+import { scrubFile } from '../db/wipe';
+import type { Device, Unsubscribe } from '../types/device';
+import { createCore } from './core';
+import type { Core, Feature } from './core';
+
+/** What an entry point hands in: the phone, and the ways out of it. */
+export interface Platform {
+  device: Device;
+}
+
+export interface Services extends Core {
+  /** Starts the background work of every feature. */
+  start: () => Unsubscribe;
+  deleteAllData: () => Promise<void>;
+}
+
+export function createServices(platform: Platform): Services {
+  const core = createCore(platform.device);
+  const features = {};
+  const everyFeature = Object.values<Feature>(features);
+
+  return {
+    ...core,
+    ...features,
+    start() {
+      const stops = everyFeature.map((feature) => feature.start());
+      return () => stops.forEach((stop) => stop());
+    },
+    async deleteAllData() {
+      // Features go first, so that no sync or import under way writes after the wipe.
+      await Promise.all(everyFeature.map((feature) => feature.forget()));
+      await core.device.files.clearCache();
+      await core.ledger.transact((transaction) => transaction.wipe());
+      await core.device.storage.clear();
+      await core.preferences.getState().load();
+      await core.ledger.read(scrubFile);
+    },
+  };
+}
