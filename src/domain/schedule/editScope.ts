@@ -7,11 +7,14 @@ import { slotDatesIn } from './slotDates';
 
 export type EditScope = 'this' | 'onward' | 'all';
 
-/** Which of a slot's classes an edit or a delete is for. */
-export interface EditTarget {
+/** The class that the student opened. */
+export interface OpenedClass {
   slot: Slot;
-  /** The class that the student opened. */
   date: LocalDate;
+}
+
+/** Which of a slot's classes an edit or a delete is for. */
+export interface EditTarget extends OpenedClass {
   scope: EditScope;
 }
 
@@ -32,7 +35,7 @@ export function classesOfTarget(schedule: Schedule, target: EditTarget): Schedul
 /** The scopes worth asking about. A slot that has yet to begin is simply edited whole. */
 export function scopesFor(
   timetable: Timetable,
-  { slot, date }: Omit<EditTarget, 'scope'>,
+  { slot, date }: OpenedClass,
   today: LocalDate,
 ): EditScope[] {
   const [first, second] = slotDatesIn(timetable)(slot);

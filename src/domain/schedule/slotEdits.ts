@@ -13,7 +13,7 @@ import type { EditTarget } from './editScope';
 import { findOverlap } from './overlap';
 import type { Overlap } from './overlap';
 import { inWeekOf } from './ranges';
-import { slotDatesIn } from './slotDates';
+import { isOneOff, slotDatesIn } from './slotDates';
 import { changeFor, withdraw } from './slotRemoval';
 
 export interface PlanContext {
@@ -52,7 +52,7 @@ function withinScope(
   today: LocalDate,
 ): Slot {
   const { slot, date, scope } = target;
-  if (scope === 'all') return edited;
+  if (scope === 'all' || isOneOff(edited)) return edited;
   const newDate = edited.weekday === slot.weekday ? date : inWeekOf(date, edited.weekday);
   if (scope === 'this') return { ...edited, ...onlyOn(newDate) };
   // A class that moves to earlier in its week runs in that week too, unless the day has gone.
@@ -66,12 +66,14 @@ function canEditInPlace({ slot, scope }: EditTarget, edited: Slot): boolean {
   return scope === 'all' && (slot.source === 'manual' || survivesImport);
 }
 
-function planReplacement(
+/** Applies `edited`, the whole slot as the student left it, to the target's classes alone. */
+export function planSlotEdit(
   timetable: Timetable,
   target: EditTarget,
-  replacement: Slot,
+  edited: Slot,
   { today, newId }: PlanContext,
 ): SlotPlan {
+  const replacement = withinScope(timetable, target, edited, today);
   const slot = canEditInPlace(target, replacement)
     ? replacement
     : { ...replacement, ...MANUAL, id: newId(), importedSkipDates: [] };
@@ -96,18 +98,7 @@ function planReplacement(
   };
 }
 
-/** Applies `edited`, the whole slot as the student left it, to the target's classes alone. */
-export function planSlotEdit(
-  timetable: Timetable,
-  target: EditTarget,
-  edited: Slot,
-  context: PlanContext,
-): SlotPlan {
-  const replacement = withinScope(timetable, target, edited, context.today);
-  return planReplacement(timetable, target, replacement, context);
-}
-
-type ClassDetails = Pick<Slot, 'subjectId' | 'start' | 'end' | 'room' | 'kind' | 'units'>;
+export type ClassDetails = Pick<Slot, 'subjectId' | 'start' | 'end' | 'room' | 'kind' | 'units'>;
 
 /** Moves one class to another date or time. The rest of its slot stays as it is. */
 export function planMove(
@@ -119,5 +110,5 @@ export function planMove(
   const slot = timetable.slots.find(({ id }) => id === moving.slotId);
   if (!slot) throw new StudentError('That class is no longer in your timetable.');
   const target: EditTarget = { slot, date: moving.date, scope: 'this' };
-  return planReplacement(timetable, target, { ...slot, ...details, ...onlyOn(date) }, context);
+  return planSlotEdit(timetable, target, { ...slot, ...details, ...onlyOn(date) }, context);
 }
