@@ -1,0 +1,115 @@
+import { recurrenceDates } from '@leeway/protocol/recurrence';
+import type { ImportChoices, ImportedSubject, ImportJob, SubjectChoice } from '../../types/imports';
+import type { Subject } from '../../types/records';
+import { groupBy, indexById } from '../../utils/collections';
+import { semesterRange } from '../schedule/ranges';
+import { indexByRef, isFrom, memoryOf, ownSubjectId, recordsFrom } from './ownership';
+import { offerDates, roomToGrow } from './semesterFit';
+import type { DateRange } from '@leeway/protocol/dates';
+
+/** "MA 201" and "ma201" are one label. */
+function labelsOf({ name, code }: Pick<Subject, 'name' | 'code'>): string[] {
+  return [name, code ?? name].map((label) => label.toLowerCase().replace(/[\s-]/g, ''));
+}
+
+/** The subjects that an imported one can be matched to. */
+export function matchableSubjects({ imported, timetable }: ImportJob): Subject[] {
+  return timetable.subjects.filter((subject) => !isFrom(imported, subject));
+}
+
+function namesakeOf(subject: ImportedSubject, candidates: readonly Subject[]): Subject | undefined {
+  const labels = labelsOf(subject);
+  const alike = candidates.filter((other) =>
+    labelsOf(other).some((label) => labels.includes(label)),
+  );
+  return alike.length === 1 ? alike[0] : undefined;
+}
+
+/** Where earlier imports put each subject, as far as the records show. A new phone has no more. */
+function homesInRecords({ imported, timetable }: ImportJob): Map<string, string> {
+  const stored = indexByRef(recordsFrom(imported, [...timetable.slots, ...timetable.sessions]));
+  const homes = new Map<string, string>();
+  for (const { portalRef, subjectRef } of [...imported.slots, ...imported.sessions]) {
+    const record = stored.get(portalRef);
+    if (record) homes.set(subjectRef, record.subjectId);
+  }
+  return homes;
+}
+
+/** A subject seen for the first time is ticked, unless all its classes fall outside `reach`. */
+function subjectChoices(job: ImportJob, reach: DateRange): SubjectChoice[] {
+  const subjects = indexById(job.timetable.subjects);
+  const remembered = indexByRef(memoryOf(job)?.subjects);
+  const homes = homesInRecords(job);
+  const candidates = matchableSubjects(job);
+  const slotsOf = groupBy(job.imported.slots, ({ subjectRef }) => subjectRef);
+
+  return job.imported.subjects.map((subject) => {
+    const { portalRef, suggested = true } = subject;
+    const ownId = ownSubjectId(job, portalRef);
+    const last = remembered.get(portalRef);
+    const home = [homes.get(portalRef), last?.subjectId, ownId].find(
+      (id) => id && subjects.has(id),
+    );
+    const storedName = subjects.get(ownId)?.name;
+    const isInReach =
+      slotsOf.get(portalRef)?.some((slot) => recurrenceDates(slot, reach).length > 0) ?? true;
+    // One that was imported and has no subject now was deleted by the student.
+    const isWanted = last ? last.included && home !== undefined : suggested && isInReach;
+    return {
+      portalRef,
+      included: homes.has(portalRef) || isWanted,
+      name: storedName === undefined || storedName === last?.name ? subject.name : storedName,
+      subjectId: home ?? namesakeOf(subject, candidates)?.id ?? ownId,
+    };
+  });
+}
+
+function slotAndHolidayChoices(
+  job: ImportJob,
+): Pick<ImportChoices, 'leftOutSlotRefs' | 'holidayRefs'> {
+  const memory = memoryOf(job);
+  const stored = indexByRef(recordsFrom(job.imported, job.timetable.specialDays));
+  const offered = new Set(memory?.offeredHolidayRefs);
+  const holidayRefs = job.imported.holidays
+    .filter(
+      ({ portalRef, suggested }) => stored.has(portalRef) || (suggested && !offered.has(portalRef)),
+    )
+    .map(({ portalRef }) => portalRef);
+  return { leftOutSlotRefs: memory?.leftOutSlotRefs ?? [], holidayRefs };
+}
+
+/** What the preview opens with: the last choices, and semester dates that hide no class. */
+export function suggestChoices(job: ImportJob): ImportChoices {
+  const ticks = { subjects: subjectChoices(job, roomToGrow(job)), ...slotAndHolidayChoices(job) };
+  const offer = offerDates(job, ticks);
+  const dates = offer?.needed ? offer.dates : semesterRange(job.timetable.semester);
+  return { ...ticks, dates };
+}
+
+/** The choices for a refresh, which has no preview and so never moves the semester's dates. */
+export function refreshChoices(job: ImportJob): ImportChoices {
+  const dates = semesterRange(job.timetable.semester);
+  const known = indexByRef(memoryOf(job)?.subjects);
+  const takesNewSubjects = job.now.date <= dates.until;
+  // A new subject that is passed over gets no choice, so it is still new at the next import.
+  const subjects = subjectChoices(job, dates).filter(
+    ({ portalRef, included }) => known.has(portalRef) || (included && takesNewSubjects),
+  );
+  return { subjects, ...slotAndHolidayChoices(job), dates };
+}
+
+/** Sends a subject's classes, and those of any that were merged into it, to `subjectId`. */
+export function joinSubject(
+  job: ImportJob,
+  subjects: readonly SubjectChoice[],
+  portalRef: string,
+  subjectId: string,
+): SubjectChoice[] {
+  const ownId = ownSubjectId(job, portalRef);
+  return subjects.map((choice) =>
+    choice.portalRef === portalRef || choice.subjectId === ownId
+      ? { ...choice, subjectId }
+      : choice,
+  );
+}

@@ -1,0 +1,50 @@
+import { addDays } from '@leeway/protocol/dates';
+import type { DateRange, LocalDate } from '@leeway/protocol/dates';
+import { recurrenceDates } from '@leeway/protocol/recurrence';
+import type { ImportJob } from '../../types/imports';
+import { isWithin, semesterRange } from '../schedule/ranges';
+import { ticked } from './ticked';
+import type { Ticks } from './ticked';
+
+const ALL_TIME: DateRange = { from: '0000-01-01', until: '9999-12-31' };
+
+/** How far the semester can grow before it reaches the student's previous or next one. */
+export function roomToGrow({ timetable: { semester }, semesters }: ImportJob): DateRange {
+  let { from, until } = ALL_TIME;
+  for (const { startDate, endDate } of semesters) {
+    if (startDate < semester.startDate && endDate >= from) from = addDays(endDate, 1);
+    if (endDate > semester.endDate && startDate <= until) until = addDays(startDate, -1);
+  }
+  return {
+    from: from < semester.startDate ? from : semester.startDate,
+    until: until > semester.endDate ? until : semester.endDate,
+  };
+}
+
+function spanOf(dates: LocalDate[]): DateRange | null {
+  const [from] = dates.sort();
+  const until = dates.at(-1);
+  return from && until && from < until ? { from, until } : null;
+}
+
+export interface DatesOffer {
+  dates: DateRange;
+  /** Without them, some classes would be left out. */
+  needed: boolean;
+}
+
+/** Semester dates that suit the ticked subjects better than the present ones, if there are any. */
+export function offerDates(job: ImportJob, ticks: Ticks): DatesOffer | null {
+  const present = semesterRange(job.timetable.semester);
+  const room = roomToGrow(job);
+  const classDates = ticked(job.imported.slots, ticks).flatMap((slot) =>
+    recurrenceDates(slot, room),
+  );
+  const needed = classDates.some((date) => !isWithin(date, present));
+  // Narrower dates could hide classes that are already there.
+  if (!needed && job.timetable.subjects.length > 0) return null;
+
+  const dates = spanOf(needed ? [...classDates, present.from, present.until] : classDates);
+  const differs = dates && (dates.from !== present.from || dates.until !== present.until);
+  return differs ? { dates, needed } : null;
+}

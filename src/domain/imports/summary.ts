@@ -1,0 +1,39 @@
+import type { DateRange } from '@leeway/protocol/dates';
+import { recurrenceDates } from '@leeway/protocol/recurrence';
+import type { ImportChoices, ImportJob } from '../../types/imports';
+import { sumBy } from '../../utils/collections';
+import { isWithin } from '../schedule/ranges';
+import { roomToGrow } from './semesterFit';
+import { ticked } from './ticked';
+
+export interface ImportSummary {
+  subjects: number;
+  classes: number;
+  marks: number;
+  /** Classes that only the semester's dates keep out. */
+  outsideDates: number;
+  /** Classes that belong to an earlier or a later semester of the student's. */
+  inOtherSemesters: number;
+  /** The marks of both kinds of class. */
+  marksLeftOut: number;
+}
+
+export function summariseImport(job: ImportJob, choices: ImportChoices): ImportSummary {
+  const { subjects, dates } = choices;
+  const slots = ticked(job.imported.slots, choices);
+  const sessions = ticked(job.imported.sessions, choices);
+  const classesIn = (range?: DateRange): number =>
+    sumBy(slots, (slot) => recurrenceDates(slot, range).length);
+  const classes = classesIn(dates);
+  const inReach = classesIn(roomToGrow(job));
+  const marks = sessions.filter(({ date }) => isWithin(date, dates)).length;
+  return {
+    subjects: new Set(subjects.filter(({ included }) => included).map(({ subjectId }) => subjectId))
+      .size,
+    classes,
+    marks,
+    outsideDates: inReach - classes,
+    inOtherSemesters: classesIn() - inReach,
+    marksLeftOut: sessions.length - marks,
+  };
+}
