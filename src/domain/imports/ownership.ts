@@ -1,4 +1,4 @@
-import { dequal } from 'dequal/lite';
+import { dequal } from 'dequal';
 import type { ImportJob, ImportMemory, ImportOrigin } from '../../types/imports';
 import type { Change, Entity, Provenance, RecordFields } from '../../types/records';
 import { indexById } from '../../utils/collections';
