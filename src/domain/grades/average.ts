@@ -18,34 +18,34 @@ export interface WeightedGrade {
 }
 
 /** The two sums of an average: Σ(credits × points) and Σ credits. */
-export interface Tally {
+export interface Sums {
   points: Decimal;
   credits: Decimal;
 }
 
 export const NO_FIGURE = '—';
-export const EMPTY_TALLY: Tally = { points: ZERO, credits: ZERO };
+export const NO_SUMS: Sums = { points: ZERO, credits: ZERO };
 
-export function addTally(a: Tally, b: Tally): Tally {
+export function addSums(a: Sums, b: Sums): Sums {
   return { points: plus(a.points, b.points), credits: plus(a.credits, b.credits) };
 }
 
-export function subtractTally(a: Tally, b: Tally): Tally {
+export function subtractSums(a: Sums, b: Sums): Sums {
   return { points: minus(a.points, b.points), credits: minus(a.credits, b.credits) };
 }
 
-export function tallyOf(grades: readonly WeightedGrade[]): Tally {
-  return grades.reduce((tally, grade) => {
+export function sumsOf(grades: readonly WeightedGrade[]): Sums {
+  return grades.reduce((sums, grade) => {
     const credits = decimalOf(grade.credits);
-    return addTally(tally, { points: times(credits, decimalOf(grade.points)), credits });
-  }, EMPTY_TALLY);
+    return addSums(sums, { points: times(credits, decimalOf(grade.points)), credits });
+  }, NO_SUMS);
 }
 
-export function figureOf({ points, credits }: Tally, format: FigureFormat): string {
+export function averageText({ points, credits }: Sums, format: FigureFormat): string {
   return isPositive(credits) ? quotientText(points, credits, format) : NO_FIGURE;
 }
 
 /** The credit-weighted average as text, or a dash when there are no credits. */
 export function gradeAverage(grades: readonly WeightedGrade[], format: FigureFormat): string {
-  return figureOf(tallyOf(grades), format);
+  return averageText(sumsOf(grades), format);
 }

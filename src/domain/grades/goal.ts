@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import type { Settings } from '../../types/records';
-import { addTally, figureOf, type Tally, tallyOf } from './average';
+import { addSums, averageText, type Sums, sumsOf } from './average';
 import { decimalOf, isPositive, minus, plus, quotientText, times } from './decimal';
 import { averageField, totalCreditsField } from './fields';
 import { type Scale, topPoints } from './scales';
@@ -20,21 +20,21 @@ export function goalSchema(scale: Scale): z.ZodMiniType<Goal, Record<keyof Goal,
 }
 
 /** The SGPA that the credits to come must average. It is rounded up, so that it is enough. */
-export function answerGoal(soFar: Tally, goal: Goal, settings: Settings): GoalAnswer {
-  const allAt = (points: number): Tally => tallyOf([{ credits: goal.creditsToCome, points }]);
+export function answerGoal(soFar: Sums, goal: Goal, settings: Settings): GoalAnswer {
+  const allAt = (points: number): Sums => sumsOf([{ credits: goal.creditsToCome, points }]);
   const best = allAt(topPoints(settings));
   const wanted = times(decimalOf(goal.cgpa), plus(soFar.credits, best.credits));
   const missing = minus(wanted, soFar.points);
   if (!isPositive(missing)) {
-    return { kind: 'secured', worstCgpa: figureOf(addTally(soFar, allAt(0)), settings) };
+    return { kind: 'secured', worstCgpa: averageText(addSums(soFar, allAt(0)), settings) };
   }
   if (!isPositive(minus(missing, best.points))) {
     const format = { decimals: settings.decimals, rounding: 'up' } as const;
     return { kind: 'needs', sgpa: quotientText(missing, best.credits, format) };
   }
   // Top grades that fall just short may still round onto the goal.
-  const bestCgpa = figureOf(addTally(soFar, best), settings);
+  const bestCgpa = averageText(addSums(soFar, best), settings);
   return Number(bestCgpa) >= goal.cgpa
-    ? { kind: 'needs', sgpa: figureOf(best, settings) }
+    ? { kind: 'needs', sgpa: averageText(best, settings) }
     : { kind: 'out-of-reach', bestCgpa };
 }

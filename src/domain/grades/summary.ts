@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import type { Semester } from '../../types/records';
-import type { Tally } from './average';
+import type { Sums } from './average';
 import { numberOf } from './decimal';
 import { averageField, totalCreditsField } from './fields';
 import { type Scale, topPoints } from './scales';
@@ -16,6 +16,6 @@ export function summarySchema(scale: Scale): z.ZodMiniType<Summary, SummaryDraft
  * A summary stands for its semester until the rows make up its credits, so that typing in one old
  * course, to link a retake say, does not throw the rest of the semester out of the CGPA.
  */
-export function summaryInUse({ summary }: Semester, rows: Tally): Summary | null {
+export function summaryInUse({ summary }: Semester, rows: Sums): Summary | null {
   return summary && numberOf(rows.credits) < summary.credits ? summary : null;
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { gradeAverage } from '../../../src/domain/grades/average';
-import { standingOf } from '../../../src/domain/grades/standing';
+import { resultsOf } from '../../../src/domain/grades/results';
 import { PUBLISHED } from './publishedExamples';
 import { ownScale, SEEDED, transcriptOf } from './transcripts';
 
@@ -45,6 +45,6 @@ test.each(PUBLISHED)(
   '$institution publishes $figure',
   ({ table, rows, decimals, rounding, figure }) => {
     const transcript = transcriptOf([rows], { ...ownScale(table), decimals, rounding });
-    expect(standingOf(transcript).cgpa).toBe(figure);
+    expect(resultsOf(transcript).cgpa).toBe(figure);
   },
 );

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
-import { tallyOf } from '../../../src/domain/grades/average';
+import { sumsOf } from '../../../src/domain/grades/average';
 import { answerGoal } from '../../../src/domain/grades/goal';
 import { DEFAULT_SETTINGS } from '../../../src/domain/records/defaults';
 import { SEEDED } from './transcripts';
 
 const answer = (points: number, credits: number, cgpa: number, creditsToCome: number) =>
-  answerGoal(tallyOf([{ credits, points }]), { cgpa, creditsToCome }, DEFAULT_SETTINGS);
+  answerGoal(sumsOf([{ credits, points }]), { cgpa, creditsToCome }, DEFAULT_SETTINGS);
 
 test.each([
   [7.5, 60, 8, 20, { kind: 'needs', sgpa: '9.50' }],

@@ -5,7 +5,7 @@ import {
   remapped,
   suggestSgpa,
 } from '../../../src/domain/grades/remap';
-import { standingOf } from '../../../src/domain/grades/standing';
+import { resultsOf } from '../../../src/domain/grades/results';
 import { DEFAULT_SETTINGS } from '../../../src/domain/records/defaults';
 import type { Transcript } from '../../../src/types/transcript';
 import { ownScale, transcriptOf } from './transcripts';
@@ -46,8 +46,8 @@ test('rows and summaries move together', () => {
   const after = asSuggested(transcript, FOUR, {
     sem1: suggestSgpa(7.5, transcript.settings, FOUR),
   });
-  expect(standingOf(after)).toMatchObject({ cgpa: '3.50', creditsEarned: 10 });
-  expect(standingOf(transcript).cgpa).toBe('8.75');
+  expect(resultsOf(after)).toMatchObject({ cgpa: '3.50', creditsEarned: 10 });
+  expect(resultsOf(transcript).cgpa).toBe('8.75');
 });
 
 test('an SGPA keeps its value between the 4 and 4.33 scales, up to the top', () => {
@@ -61,7 +61,7 @@ test('a row that the student left out of the GPA stays out', () => {
   const entries = transcript.entries.map((entry) => ({ ...entry, countsInGpa: entry.id === 'a' }));
   const after = asSuggested({ ...transcript, entries }, FOUR);
   expect(after.entries.map(({ grade }) => grade)).toEqual(['B', 'A', 'F']);
-  expect(standingOf(after).cgpa).toBe('3.00');
+  expect(resultsOf(after).cgpa).toBe('3.00');
 });
 
 test('rows that sync brought from another scale are found, and re-mapping mends them', () => {

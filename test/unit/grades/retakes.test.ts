@@ -5,7 +5,7 @@ import {
   planGradeRemoval,
   suggestedAttempt,
 } from '../../../src/domain/grades/retakeLinks';
-import { standingOf } from '../../../src/domain/grades/standing';
+import { resultsOf } from '../../../src/domain/grades/results';
 import { patch, remove } from '../../../src/domain/records/changes';
 import type { RetakeRule } from '../../../src/types/records';
 import { ownScale, SEEDED, transcriptOf } from './transcripts';
@@ -34,7 +34,7 @@ test.each([
 ] as const)(
   '%j where %s counts is %s, with %i credits earned',
   (terms, counts, cgpa, creditsEarned) => {
-    expect(standingOf(transcriptOf([...terms], ruled(counts)))).toMatchObject({
+    expect(resultsOf(transcriptOf([...terms], ruled(counts)))).toMatchObject({
       cgpa,
       creditsEarned,
     });
@@ -54,7 +54,7 @@ describe('a published advising handout', () => {
     );
 
   test('with every attempt counted', () => {
-    expect(standingOf(handout(ruled('all')))).toMatchObject({
+    expect(resultsOf(handout(ruled('all')))).toMatchObject({
       cgpa: '2.633',
       semesters: [{ sgpa: '3.000' }, { sgpa: '2.067', cgpa: '2.548' }, { sgpa: '2.821' }],
     });
@@ -62,22 +62,23 @@ describe('a published advising handout', () => {
 
   test('with the old grade out of its own semester too', () => {
     const transcript = handout(ruled('latest', true));
-    const standing = standingOf(transcript);
-    expect(standing).toMatchObject({
+    const results = resultsOf(transcript);
+    expect(results).toMatchObject({
       cgpa: '2.750',
       creditsCounted: 42,
       replacedIds: new Set('g'),
     });
-    expect(standing.semesters[1]).toMatchObject({ sgpa: '2.333', cgpa: '2.714' });
-    expect(answerGoal(standing.tally, { cgpa: 3, creditsToCome: 15 }, transcript.settings)).toEqual(
-      { kind: 'needs', sgpa: '3.700' },
-    );
+    expect(results.semesters[1]).toMatchObject({ sgpa: '2.333', cgpa: '2.714' });
+    expect(answerGoal(results.sums, { cgpa: 3, creditsToCome: 15 }, transcript.settings)).toEqual({
+      kind: 'needs',
+      sgpa: '3.700',
+    });
   });
 
   test('with the old semester left as it was', () => {
-    const standing = standingOf(handout(ruled('latest')));
-    expect(standing.cgpa).toBe('2.750');
-    expect(standing.semesters[1]).toMatchObject({ sgpa: '2.067', cgpa: '2.548' });
+    const results = resultsOf(handout(ruled('latest')));
+    expect(results.cgpa).toBe('2.750');
+    expect(results.semesters[1]).toMatchObject({ sgpa: '2.067', cgpa: '2.548' });
   });
 });
 
@@ -95,9 +96,9 @@ test('whatever the links, the CGPA depends neither on row order nor on rewriting
   );
   fc.assert(
     fc.property(terms, fc.constantFrom('latest', 'best', 'all'), (rows, counts) => {
-      const { cgpa, creditsEarned, creditsCounted } = standingOf(transcriptOf(rows, ruled(counts)));
+      const { cgpa, creditsEarned, creditsCounted } = resultsOf(transcriptOf(rows, ruled(counts)));
       const other = transcriptOf(rows, ruled(counts, true));
-      expect(standingOf({ ...other, entries: [...other.entries].reverse() })).toMatchObject({
+      expect(resultsOf({ ...other, entries: [...other.entries].reverse() })).toMatchObject({
         cgpa,
         creditsEarned,
         creditsCounted,

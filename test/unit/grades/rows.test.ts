@@ -4,7 +4,7 @@ import { PRESET_IDS } from '../../../src/domain/grades/presets';
 import { gradeRowSchema } from '../../../src/domain/grades/rows';
 import { gradeChoices } from '../../../src/domain/grades/scales';
 import { DEFAULT_SETTINGS } from '../../../src/domain/records/defaults';
-import type { Subject } from '../../../src/types/records';
+import { aSubject } from '../../support/records';
 import { ownScale, transcriptOf } from './transcripts';
 
 const check = (draft: object) =>
@@ -77,6 +77,6 @@ test('a subject is graded once a row of its semester has its name or code', () =
     { semesterId: 'sem1', name: 'course A', code: null },
     { semesterId: 'sem1', name: 'Physics', code: 'Course B' },
     { semesterId: 'sem2', name: 'Course a', code: null },
-  ] as Subject[];
+  ].map((fields) => aSubject(fields));
   expect(ungradedSubjects(subjects, transcriptOf(['4 A, 4 B', '']).entries)).toEqual([subjects[2]]);
 });

@@ -3,6 +3,7 @@ import { buildGradeEntry, gradeRowSchema } from '../../../src/domain/grades/rows
 import { DEFAULT_SETTINGS } from '../../../src/domain/records/defaults';
 import type { Semester, Settings } from '../../../src/types/records';
 import type { Transcript } from '../../../src/types/transcript';
+import { aSemester } from '../../support/records';
 
 export const SEEDED = { seed: 7, numRuns: 200 };
 
@@ -23,16 +24,9 @@ type Term = string | { rows?: string; summary: Semester['summary'] };
  */
 export function transcriptOf(terms: Term[], overrides: Partial<Settings> = {}): Transcript {
   const settings = { ...DEFAULT_SETTINGS, ...overrides };
-  const semesters = terms.map((term, order) => ({
-    id: `sem${order + 1}`,
-    name: `Sem ${order + 1}`,
-    startDate: `${2020 + order}-01-01`,
-    endDate: `${2020 + order}-05-01`,
-    order,
-    isCurrent: order === terms.length - 1,
-    excusedPolicy: null,
-    summary: typeof term === 'string' ? null : term.summary,
-  }));
+  const semesters = terms.map((term, index) =>
+    aSemester({ id: `sem${index + 1}`, summary: typeof term === 'string' ? null : term.summary }),
+  );
   const schema = gradeRowSchema(settings);
   const entries = terms
     .flatMap((term, index) =>

@@ -1,13 +1,13 @@
 import { formulaSchema, percentageOf } from '../../../src/domain/grades/percentage';
-import { standingOf } from '../../../src/domain/grades/standing';
+import { resultsOf } from '../../../src/domain/grades/results';
 import { summarySchema } from '../../../src/domain/grades/summary';
 import { DEFAULT_SETTINGS } from '../../../src/domain/records/defaults';
 import { transcriptOf } from './transcripts';
 
-const standing = (...terms: Parameters<typeof transcriptOf>[0]) => standingOf(transcriptOf(terms));
+const results = (...terms: Parameters<typeof transcriptOf>[0]) => resultsOf(transcriptOf(terms));
 
 test('the CGPA weighs credits, not semesters', () => {
-  expect(standing('4 A, 3 O', '3 B')).toMatchObject({
+  expect(results('4 A, 3 O', '3 B')).toMatchObject({
     cgpa: '8.00',
     semesters: [
       { sgpa: '8.86', cgpa: '8.86' },
@@ -28,13 +28,13 @@ test.each([
 ])(
   '%s is %s, with %d credits counted and %d earned',
   (rows, cgpa, creditsCounted, creditsEarned) => {
-    expect(standing(rows)).toMatchObject({ cgpa, creditsCounted, creditsEarned });
-    expect(standing(rows).semesters[0]?.entries).toHaveLength(2);
+    expect(results(rows)).toMatchObject({ cgpa, creditsCounted, creditsEarned });
+    expect(results(rows).semesters[0]?.entries).toHaveLength(2);
   },
 );
 
 test('a semester without grades has no SGPA and leaves the CGPA alone', () => {
-  expect(standing('4 A', '')).toMatchObject({
+  expect(results('4 A', '')).toMatchObject({
     cgpa: '8.00',
     semesters: [{ sgpa: '8.00' }, { sgpa: '—' }],
   });
@@ -42,7 +42,7 @@ test('a semester without grades has no SGPA and leaves the CGPA alone', () => {
 
 test('rows of a deleted semester do not count', () => {
   const transcript = transcriptOf(['4 A', '4 F']);
-  expect(standingOf({ ...transcript, semesters: transcript.semesters.slice(0, 1) }).cgpa).toBe(
+  expect(resultsOf({ ...transcript, semesters: transcript.semesters.slice(0, 1) }).cgpa).toBe(
     '8.00',
   );
 });
@@ -51,15 +51,15 @@ describe('a semester given as SGPA and credits', () => {
   const summary = { sgpa: 7.5, credits: 20 };
 
   test('counts like its rows', () => {
-    expect(standing({ summary }, '5 O')).toMatchObject({ cgpa: '8.00', creditsEarned: 25 });
+    expect(results({ summary }, '5 O')).toMatchObject({ cgpa: '8.00', creditsEarned: 25 });
   });
 
   test('still stands when only some of its courses are typed in', () => {
-    expect(standing({ summary, rows: '4 F' })).toMatchObject({ cgpa: '7.50', creditsEarned: 16 });
+    expect(results({ summary, rows: '4 F' })).toMatchObject({ cgpa: '7.50', creditsEarned: 16 });
   });
 
   test('gives way once its courses make up the credits', () => {
-    expect(standing({ summary, rows: '9 A, 11 B+' }).semesters).toMatchObject([
+    expect(results({ summary, rows: '9 A, 11 B+' }).semesters).toMatchObject([
       { sgpa: '7.45', summary: null },
     ]);
   });
@@ -67,7 +67,7 @@ describe('a semester given as SGPA and credits', () => {
   test('loses a course that is retaken', () => {
     const retakeRule = { counts: 'latest', changesOldSgpa: false } as const;
     const transcript = transcriptOf([{ summary, rows: '4 F' }, '4 B+ a'], { retakeRule });
-    expect(standingOf(transcript)).toMatchObject({ cgpa: '8.90', creditsEarned: 20 });
+    expect(resultsOf(transcript)).toMatchObject({ cgpa: '8.90', creditsEarned: 20 });
   });
 
   test('cannot pass the top of the scale', () => {

@@ -1,7 +1,7 @@
 import type { GradeEntry, RetakeRule } from '../../types/records';
 import type { Transcript } from '../../types/transcript';
 import { groupBy } from '../../utils/collections';
-import { addTally, EMPTY_TALLY, figureOf, subtractTally, type Tally, tallyOf } from './average';
+import { addSums, NO_SUMS, averageText, subtractSums, type Sums, sumsOf } from './average';
 import { rowsBySemester, type SemesterRows } from './courses';
 import { type Decimal, decimalOf, minus, numberOf, plus, ZERO } from './decimal';
 import { type SupersededAttempt, supersededAttempts } from './retakes';
@@ -12,7 +12,7 @@ export interface Credits {
   creditsEarned: number;
 }
 
-export interface SemesterStanding extends SemesterRows, Credits {
+export interface SemesterResult extends SemesterRows, Credits {
   sgpa: string;
   /** The CGPA at the end of this semester. */
   cgpa: string;
@@ -20,16 +20,16 @@ export interface SemesterStanding extends SemesterRows, Credits {
   summary: Summary | null;
 }
 
-export interface Standing extends Credits {
+export interface Results extends Credits {
   cgpa: string;
-  tally: Tally;
-  semesters: SemesterStanding[];
+  sums: Sums;
+  semesters: SemesterResult[];
   /** The rows that another attempt has pushed out of the CGPA. */
   replacedIds: ReadonlySet<string>;
 }
 
 interface Totals {
-  counted: Tally;
+  counted: Sums;
   earned: Decimal;
 }
 
@@ -38,7 +38,7 @@ const UNTIL_ASKED: RetakeRule = { counts: 'all', changesOldSgpa: false };
 
 function totalsOf(entries: readonly GradeEntry[]): Totals {
   return {
-    counted: tallyOf(entries.filter(({ countsInGpa }) => countsInGpa)),
+    counted: sumsOf(entries.filter(({ countsInGpa }) => countsInGpa)),
     earned: entries.reduce(
       (sum, row) => (row.earnsCredit ? plus(sum, decimalOf(row.credits)) : sum),
       ZERO,
@@ -48,12 +48,12 @@ function totalsOf(entries: readonly GradeEntry[]): Totals {
 
 /** The credits of a summary that no row accounts for are taken as passed. */
 function summarised(rows: Totals, { sgpa, credits }: Summary): Totals {
-  const counted = tallyOf([{ credits, points: sgpa }]);
+  const counted = sumsOf([{ credits, points: sgpa }]);
   return { counted, earned: plus(rows.earned, minus(counted.credits, rows.counted.credits)) };
 }
 
 function combined(a: Totals, b: Totals): Totals {
-  return { counted: addTally(a.counted, b.counted), earned: plus(a.earned, b.earned) };
+  return { counted: addSums(a.counted, b.counted), earned: plus(a.earned, b.earned) };
 }
 
 function without(
@@ -64,7 +64,7 @@ function without(
   if (!attempts) return totals;
   const lost = totalsOf(attempts.map(({ entry }) => entry));
   return {
-    counted: rule.counts === 'all' ? totals.counted : subtractTally(totals.counted, lost.counted),
+    counted: rule.counts === 'all' ? totals.counted : subtractSums(totals.counted, lost.counted),
     earned: minus(totals.earned, lost.earned),
   };
 }
@@ -74,7 +74,7 @@ function creditsOf({ counted, earned }: Totals): Credits {
 }
 
 /** Every figure that the Grades tab shows. */
-export function standingOf(transcript: Transcript): Standing {
+export function resultsOf(transcript: Transcript): Results {
   const { settings } = transcript;
   const rule = settings.retakeRule ?? UNTIL_ASKED;
   const replaces = rule.counts !== 'all';
@@ -88,7 +88,7 @@ export function standingOf(transcript: Transcript): Standing {
     rewritesPast ? entry.semesterId : inSemesterId,
   );
 
-  let total: Totals = { counted: EMPTY_TALLY, earned: ZERO };
+  let total: Totals = { counted: NO_SUMS, earned: ZERO };
   const semesters = rows.map(({ semester, entries }) => {
     const ofRows = totalsOf(entries);
     const summary = summaryInUse(semester, ofRows.counted);
@@ -96,14 +96,14 @@ export function standingOf(transcript: Transcript): Standing {
     const net = without(whole, leavingIn.get(semester.id), rule);
     const own = rewritesPast ? net : whole;
     total = combined(total, net);
-    const sgpa = figureOf(own.counted, settings);
-    const cgpa = figureOf(total.counted, settings);
+    const sgpa = averageText(own.counted, settings);
+    const cgpa = averageText(total.counted, settings);
     return { semester, entries, summary, sgpa, cgpa, ...creditsOf(own) };
   });
 
   return {
-    cgpa: figureOf(total.counted, settings),
-    tally: total.counted,
+    cgpa: averageText(total.counted, settings),
+    sums: total.counted,
     semesters,
     replacedIds: new Set(replaces ? superseded.map(({ entry }) => entry.id) : []),
     ...creditsOf(total),
