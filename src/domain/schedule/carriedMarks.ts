@@ -2,21 +2,17 @@ import { weekdayOf } from '@leeway/protocol/dates';
 import type { LocalDate } from '@leeway/protocol/dates';
 import type { Change, Session, Slot } from '../../types/records';
 import type { Timetable } from '../../types/timetable';
-import { patch, put, remove } from '../records/changes';
+import { planClear } from '../attendance/marking';
+import { registerBetween } from '../attendance/register';
+import type { RegisterEntry } from '../attendance/register';
+import { patch, put } from '../records/changes';
 import { slotSessionId } from '../records/ids';
-import { classesOfTarget } from './editScope';
+import { rangeOfTarget } from './editScope';
 import type { EditTarget } from './editScope';
 import { inWeekOf } from './ranges';
 import { isOneOff, slotDatesIn } from './slotDates';
 
-function marksOfTarget(timetable: Timetable, target: EditTarget): Session[] {
-  const classes = classesOfTarget(timetable, target);
-  return timetable.sessions.filter(({ slotId, date }) =>
-    classes.some((each) => each.date === date && slotId !== null && each.slotIds.includes(slotId)),
-  );
-}
-
-/** Only what the edit changed is corrected, so units that were set on one mark alone survive. */
+/** Kind and units are corrected only if the edit changed them, as one mark may have its own. */
 function corrected(mark: Session, before: Slot, after: Slot, date: LocalDate): Session {
   const { id: slotId, subjectId, start, end } = after;
   const kind = after.kind === before.kind ? mark.kind : after.kind;
@@ -38,27 +34,34 @@ export function carryMarks(
   const before = target.slot;
   const newDates = new Set(slotDatesIn(timetable)(after));
   const takenIds = new Set(timetable.sessions.map(({ id }) => id));
-  const isSingleClass = isOneOff(after) && (target.scope === 'this' || isOneOff(before));
+  const onlyDate = isOneOff(after) ? after.from : null;
 
-  function newDateOf({ date }: Session): LocalDate {
-    if (isSingleClass) return after.from ?? date;
-    return weekdayOf(date) === before.weekday ? inWeekOf(date, after.weekday) : date;
-  }
+  function carryOwn(entry: RegisterEntry): Change[] {
+    const { own, portal } = entry;
+    if (!own) return [];
+    const isOnOwnWeekday = weekdayOf(own.date) === before.weekday;
+    const date = onlyDate ?? (isOnOwnWeekday ? inWeekOf(own.date, after.weekday) : own.date);
+    const changesDay = date !== own.date;
 
-  return marksOfTarget(timetable, target).flatMap((mark) => {
-    if (mark.source !== 'manual') {
-      return after.units === before.units
-        ? []
-        : [patch('session', mark.id, { units: after.units })];
-    }
-    const date = newDateOf(mark);
-    const isPutOff = date !== mark.date && (date > today || mark.status === 'cancelled');
+    // The portal's mark cannot move, and the two count once only while they stay together.
+    if (portal && (changesDay || after.subjectId !== own.subjectId)) return [];
     // A class that is put off did not take place, and is marked afresh on its new date.
-    if (isSingleClass && isPutOff) return [remove('session', mark.id)];
+    const isPutOff = changesDay && (date > today || own.status === 'cancelled');
+    if (onlyDate && isPutOff) return planClear(entry);
     if (date > today || !newDates.has(date)) return [];
 
-    const moved = corrected(mark, before, after, date);
-    if (moved.id === mark.id) return [put('session', moved)];
-    return takenIds.has(moved.id) ? [] : [remove('session', mark.id), put('session', moved)];
-  });
+    const moved = corrected(own, before, after, date);
+    if (moved.id === own.id) return [put('session', moved)];
+    return takenIds.has(moved.id) ? [] : [...planClear(entry), put('session', moved)];
+  }
+
+  function reweighPortal({ portal }: RegisterEntry): Change[] {
+    const { units } = after;
+    return portal && units !== before.units ? [patch('session', portal.id, { units })] : [];
+  }
+
+  const { from, until } = rangeOfTarget(timetable, target);
+  return registerBetween(timetable, from, until)
+    .filter(({ scheduled }) => scheduled?.slotIds.includes(before.id))
+    .flatMap((entry) => [...carryOwn(entry), ...reweighPortal(entry)]);
 }

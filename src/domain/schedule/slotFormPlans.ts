@@ -10,7 +10,7 @@ import { findOverlap } from './overlap';
 import { slotDatesIn } from './slotDates';
 import { planSlotEdit } from './slotEdits';
 import type { ClassDetails, PlanContext, SlotPlan } from './slotEdits';
-import { NEW_SUBJECT, rhythmsOf, slotFormOf } from './slotForm';
+import { NEW_SUBJECT, onWeekday, rhythmsOf, slotFormOf } from './slotForm';
 import type { SlotForm } from './slotForm';
 
 export type FormPlan = Omit<SlotPlan, 'slot'>;
@@ -72,14 +72,22 @@ export function scopesForEdit(
   form: SlotForm,
   today: LocalDate,
 ): EditScope[] {
-  const before = slotFormOf(opened.slot, opened.date);
+  const { slot, date } = opened;
+  const [weekday = slot.weekday] = form.weekdays;
+  const opening = slotFormOf(slot, date);
+  if (opening.repeats && !form.repeats) return ['this'];
+
+  // A new weekday takes the dates along by itself, which is not the student changing them.
+  const isMoved = weekday !== slot.weekday;
+  const before = isMoved ? { ...opening, ...onWeekday(opening, weekday) } : opening;
   const changed = (...fields: (keyof SlotForm)[]): boolean =>
     fields.some((field) => !dequal(form[field], before[field]));
 
-  const scopes = scopesFor(timetable, opened, today);
-  if (before.repeats && !form.repeats) return ['this'];
-  if (!changed('subjectId', 'weekdays', 'start', 'end', 'room', 'kind', 'units', 'everyWeeks')) {
+  if (!isMoved && !changed('subjectId', 'start', 'end', 'room', 'kind', 'units', 'everyWeeks')) {
     return ['all'];
   }
-  return changed('everyWeeks') ? scopes.filter((scope) => scope !== 'this') : scopes;
+  const scopes = scopesFor(timetable, opened, today);
+  return changed('everyWeeks', 'from', 'until', 'skipDates')
+    ? scopes.filter((scope) => scope !== 'this')
+    : scopes;
 }
