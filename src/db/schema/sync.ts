@@ -1,3 +1,4 @@
+import type { SyncBlob } from '@leeway/protocol/sync';
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 /** At most one row: the account that this phone's data belongs to, and how far it has been read. */
@@ -11,5 +12,5 @@ export const syncPosition = sqliteTable('sync_position', {
 export const setAsideRows = sqliteTable('set_aside_rows', {
   recordId: text().primaryKey(),
   reason: text({ enum: ['damaged', 'newerApp'] }).notNull(),
-  blob: text({ mode: 'json' }).notNull(),
+  blob: text({ mode: 'json' }).$type<SyncBlob>().notNull(),
 });
