@@ -28,15 +28,16 @@ export interface BuiltSlot<T extends DatedClass = DatedClass>
 /** Beyond four weeks a gap reads better as a weekly class with dates off. */
 const NATURAL_INTERVALS = [4, 3, 2];
 
-function rhythmOf(classes: NonEmpty<DatedClass>): Rhythm {
-  const from = classes[0].date;
-  const until = classes.at(-1)?.date ?? from;
-  const weeks = classes.map(({ date }) => (dayNumber(date) - dayNumber(from)) / 7);
+/** The recurrence that gives exactly these dates, which are in order and share a weekday. */
+export function rhythmOf(dates: NonEmpty<LocalDate>): Rhythm {
+  const [from] = dates;
+  const until = dates.at(-1) ?? from;
+  const weeks = dates.map((date) => (dayNumber(date) - dayNumber(from)) / 7);
   const fits = (interval: number): boolean => weeks.every((week) => week % interval === 0);
   const everyWeeks = from === until ? 1 : (NATURAL_INTERVALS.find(fits) ?? 1);
 
   const unbroken = { weekday: weekdayOf(from), from, until, everyWeeks, skipDates: [] };
-  const held = new Set(classes.map(({ date }) => date));
+  const held = new Set(dates);
   return { ...unbroken, skipDates: recurrenceDates(unbroken).filter((date) => !held.has(date)) };
 }
 
@@ -65,7 +66,8 @@ function groupBySlot<T extends DatedClass>(classes: readonly T[]): Map<string, N
 export function buildSlots<T extends DatedClass>(classes: readonly T[]): BuiltSlot<T>[] {
   const inOrder = [...classes].sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
   return Array.from(groupBySlot(inOrder), ([key, group]) => {
-    const { subjectRef, start, end, room, kind } = group[0];
-    return { key, subjectRef, start, end, room, kind, ...rhythmOf(group), classes: group };
+    const [{ subjectRef, date, start, end, room, kind }, ...later] = group;
+    const rhythm = rhythmOf([date, ...later.map((dated) => dated.date)]);
+    return { key, subjectRef, start, end, room, kind, ...rhythm, classes: group };
   });
 }
