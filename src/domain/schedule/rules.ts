@@ -6,7 +6,7 @@ import { isWithin, semesterRange } from './ranges';
 
 export const MAX_UNITS = 10;
 export const MAX_EVERY_WEEKS = 8;
-const MAX_NAME_LENGTH = 60;
+export const MAX_NAME_LENGTH = 60;
 const MAX_CODE_LENGTH = 40;
 const MAX_ROOM_LENGTH = 20;
 
