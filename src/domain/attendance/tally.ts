@@ -37,3 +37,8 @@ export function whatIf(tally: Tally, { attend = 0, miss = 0 }): Tally {
 export function meetsTarget({ attended, held }: Tally, targetPct: number): boolean {
   return attended * 100 >= targetPct * held;
 }
+
+/** For drawing bars and charts. Rules and text use the whole numbers. */
+export function percentOf({ attended, held }: Tally): number {
+  return held === 0 ? 0 : (attended * 100) / held;
+}
