@@ -13,6 +13,9 @@ export const SYNC_LIMITS = {
   accountBytes: 100 * 1024 * 1024,
 } as const;
 
+/** Any text that PostgreSQL can hold, since newer apps add entities. */
+const ENTITY_NAME = /^[^\0\ud800-\udfff]{1,64}$/u;
+
 const FIRST_INSTANT = Date.parse('0001-01-01T00:00:00.000Z');
 const LAST_INSTANT = Date.parse('9999-12-31T23:59:59.999Z');
 
@@ -29,7 +32,7 @@ function base64UpTo(length: number): z.ZodMiniBase64 {
 
 /** One encrypted record, as `PUT /sync` takes it. */
 export const syncBlobSchema = z.object({
-  entity: z.string().check(z.regex(/^[^\0]{1,64}$/, 'Must be a name of 1 to 64 characters')),
+  entity: z.string().check(z.regex(ENTITY_NAME, 'Must be a name of 1 to 64 characters')),
   recordId: z.guid(),
   cipher: base64UpTo(SYNC_LIMITS.cipherLength),
   nonce: base64UpTo(64),
@@ -42,7 +45,9 @@ export type SyncBlob = z.infer<typeof syncBlobSchema>;
 export const pushReplySchema = z.object({ stored: z.int() });
 export type PushReply = z.infer<typeof pushReplySchema>;
 
-export const pullQuerySchema = z.object({ since: z.optional(instantSchema) });
+export const pullQuerySchema = z.object({
+  since: z.optional(z.union([instantSchema, z.literal('')])),
+});
 export type PullQuery = z.infer<typeof pullQuerySchema>;
 
 /** A row of `GET /sync`. The last `receivedAt` of a page is the next call's `since`. */

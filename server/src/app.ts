@@ -1,0 +1,51 @@
+import { EPOCH_HEADER, SYNC_LIMITS } from '@leeway/protocol/sync';
+import type { LoggerService } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import { FastifyAdapter } from '@nestjs/platform-fastify';
+import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import { AppModule } from './app.module.js';
+import { ErrorFilter } from './common/error.filter.js';
+import { useJsonBodies } from './common/json-body.js';
+import { serveOpenApi } from './common/openapi.js';
+import { validationPipe } from './common/validation.js';
+import type { Config } from './config/config.js';
+import { migrate } from './database/migrate.js';
+
+const REQUEST_TIMEOUT_MS = 60_000;
+const PREFLIGHT_CACHE_SECONDS = 7200;
+
+/** Brings the database up to date and starts listening. */
+export async function startApp(
+  config: Config,
+  logger: LoggerService,
+): Promise<NestFastifyApplication> {
+  await migrate(config);
+
+  const adapter = new FastifyAdapter({
+    bodyLimit: SYNC_LIMITS.bodyBytes,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: config.TRUSTED_PROXIES,
+  });
+  const app = await NestFactory.create<NestFastifyApplication>(AppModule.forRoot(config), adapter, {
+    logger,
+    abortOnError: false,
+    bodyParser: false,
+  });
+
+  app.useSecurityHeaders();
+  // Any origin may call: there are no cookies, so a page has only the token that it was given.
+  app.enableCors({
+    origin: '*',
+    methods: ['GET', 'POST', 'PUT'],
+    allowedHeaders: ['authorization', 'content-type', 'x-portal-session'],
+    exposedHeaders: ['date', 'retry-after', EPOCH_HEADER],
+    maxAge: PREFLIGHT_CACHE_SECONDS,
+  });
+  useJsonBodies(app);
+  app.useGlobalPipes(validationPipe);
+  app.useGlobalFilters(new ErrorFilter());
+  serveOpenApi(app);
+
+  await app.listen(config.PORT, config.HOST);
+  return app;
+}
