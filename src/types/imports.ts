@@ -21,6 +21,13 @@ export interface ImportedSubject {
   registers?: readonly string[];
 }
 
+export interface ImportedSlot extends PortalSlot {
+  /** Slots of one subject that are ticked together, such as "Group 10" or "Exams". */
+  group?: string;
+  /** False leaves it unticked until the student says otherwise. */
+  suggested?: boolean;
+}
+
 export interface ImportedHoliday extends DateRange {
   portalRef: string;
   label: string;
@@ -32,7 +39,7 @@ export interface ImportedHoliday extends DateRange {
 /** What a portal or a calendar holds. Each `portalRef` is unique within its list. */
 export interface ImportedTimetable extends ImportOrigin {
   subjects: readonly ImportedSubject[];
-  slots: readonly PortalSlot[];
+  slots: readonly ImportedSlot[];
   sessions: readonly PortalSession[];
   holidays: readonly ImportedHoliday[];
 }

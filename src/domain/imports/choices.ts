@@ -1,11 +1,17 @@
+import type { DateRange } from '@leeway/protocol/dates';
 import { recurrenceDates } from '@leeway/protocol/recurrence';
-import type { ImportChoices, ImportedSubject, ImportJob, SubjectChoice } from '../../types/imports';
+import type {
+  ImportChoices,
+  ImportedSlot,
+  ImportedSubject,
+  ImportJob,
+  SubjectChoice,
+} from '../../types/imports';
 import type { Subject } from '../../types/records';
 import { groupBy, indexById } from '../../utils/collections';
 import { semesterRange } from '../schedule/ranges';
 import { indexByRef, isFrom, memoryOf, ownSubjectId, recordsFrom } from './ownership';
 import { offerDates, roomToGrow } from './semesterFit';
-import type { DateRange } from '@leeway/protocol/dates';
 
 /** "MA 201" and "ma201" are one label. */
 function labelsOf({ name, code }: Pick<Subject, 'name' | 'code'>): string[] {
@@ -65,26 +71,51 @@ function subjectChoices(job: ImportJob, reach: DateRange): SubjectChoice[] {
   });
 }
 
-function slotAndHolidayChoices(
-  job: ImportJob,
-): Pick<ImportChoices, 'leftOutSlotRefs' | 'holidayRefs'> {
+function groupOf({ subjectRef, group }: ImportedSlot): string {
+  return JSON.stringify([subjectRef, group]);
+}
+
+/** A new slot follows its group: it is left out if all the known slots of that group are. */
+function slotChoices(job: ImportJob): string[] {
   const memory = memoryOf(job);
+  const stored = recordsFrom(job.imported, job.timetable.slots);
+  const known = indexByRef([...(memory?.slots ?? []), ...stored]);
+  const leftOut = new Set(memory?.leftOutSlotRefs);
+  const isKnown = ({ portalRef }: ImportedSlot): boolean => known.has(portalRef);
+  const wasLeftOut = ({ portalRef }: ImportedSlot): boolean => leftOut.has(portalRef);
+  const groups = groupBy(
+    job.imported.slots.filter((slot) => slot.group && isKnown(slot)),
+    groupOf,
+  );
+
+  return job.imported.slots
+    .filter((slot) =>
+      isKnown(slot)
+        ? wasLeftOut(slot)
+        : slot.suggested === false || groups.get(groupOf(slot))?.every(wasLeftOut),
+    )
+    .map(({ portalRef }) => portalRef);
+}
+
+function holidayChoices(job: ImportJob): string[] {
   const stored = indexByRef(recordsFrom(job.imported, job.timetable.specialDays));
-  const offered = new Set(memory?.offeredHolidayRefs);
-  const holidayRefs = job.imported.holidays
+  const offered = new Set(memoryOf(job)?.offeredHolidayRefs);
+  return job.imported.holidays
     .filter(
       ({ portalRef, suggested }) => stored.has(portalRef) || (suggested && !offered.has(portalRef)),
     )
     .map(({ portalRef }) => portalRef);
-  return { leftOutSlotRefs: memory?.leftOutSlotRefs ?? [], holidayRefs };
 }
 
 /** What the preview opens with: the last choices, and semester dates that hide no class. */
 export function suggestChoices(job: ImportJob): ImportChoices {
-  const ticks = { subjects: subjectChoices(job, roomToGrow(job)), ...slotAndHolidayChoices(job) };
+  const ticks = {
+    subjects: subjectChoices(job, roomToGrow(job)),
+    leftOutSlotRefs: slotChoices(job),
+  };
   const offer = offerDates(job, ticks);
   const dates = offer?.needed ? offer.dates : semesterRange(job.timetable.semester);
-  return { ...ticks, dates };
+  return { ...ticks, holidayRefs: holidayChoices(job), dates };
 }
 
 /** The choices for a refresh, which has no preview and so never moves the semester's dates. */
@@ -96,7 +127,7 @@ export function refreshChoices(job: ImportJob): ImportChoices {
   const subjects = subjectChoices(job, dates).filter(
     ({ portalRef, included }) => known.has(portalRef) || (included && takesNewSubjects),
   );
-  return { subjects, ...slotAndHolidayChoices(job), dates };
+  return { subjects, leftOutSlotRefs: slotChoices(job), holidayRefs: holidayChoices(job), dates };
 }
 
 /** Sends a subject's classes, and those of any that were merged into it, to `subjectId`. */

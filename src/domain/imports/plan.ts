@@ -75,12 +75,19 @@ function importHolidays(
   const semesterId = timetable.semester.id;
   return imported.holidays
     .filter(({ portalRef }) => chosen.has(portalRef))
-    .map(({ portalRef, label, from, until }) => {
+    .map(({ portalRef, label, followsWeekday, from, until }) => {
       const id = importedId('specialDay', semesterId, imported, portalRef);
       const days = sharedRange({ from, until }, dates);
       return (
         stored.get(id) ??
-        newSpecialDay({ ...provenanceOf(imported, portalRef), ...days, id, semesterId, label })
+        newSpecialDay({
+          ...provenanceOf(imported, portalRef),
+          ...days,
+          id,
+          semesterId,
+          label,
+          followsWeekday,
+        })
       );
     })
     .filter(({ from, until }) => from <= until);

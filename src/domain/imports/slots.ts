@@ -1,8 +1,7 @@
 import { addDays } from '@leeway/protocol/dates';
 import type { LocalDate } from '@leeway/protocol/dates';
-import type { PortalSlot } from '@leeway/protocol/portal';
 import { recurrenceDates } from '@leeway/protocol/recurrence';
-import type { ImportJob } from '../../types/imports';
+import type { ImportedSlot, ImportJob } from '../../types/imports';
 import type { Slot } from '../../types/records';
 import { groupBy } from '../../utils/collections';
 import { recurrenceOf } from '../schedule/slotDates';
@@ -27,7 +26,7 @@ function droppedByStudent({ skipDates, importedSkipDates }: Slot): LocalDate[] {
 /** The records for `incoming`, with the units and dropped dates that the student gave before. */
 export function importSlots(
   job: ImportJob,
-  incoming: readonly Placed<PortalSlot>[],
+  incoming: readonly Placed<ImportedSlot>[],
 ): Imported<Slot>[] {
   const stored = recordsFrom(job.imported, job.timetable.slots);
   const storedByRef = indexByRef(stored);
@@ -36,7 +35,7 @@ export function importSlots(
   const datesOf = new Map(incoming.map((slot) => [slot.portalRef, new Set(recurrenceDates(slot))]));
   const runsOn = (ref: string, date: LocalDate): boolean => datesOf.get(ref)?.has(date) ?? false;
 
-  return incoming.map(({ subjectRef, ...slot }) => {
+  return incoming.map(({ subjectRef, group, suggested, ...slot }) => {
     const same = storedByRef.get(slot.portalRef);
     const inSamePlace = storedByPlace.get(placeOf(slot)) ?? [];
     const inherited = inSamePlace.flatMap((old) =>

@@ -15,7 +15,7 @@ export function importSubjects(job: ImportJob, choices: readonly SubjectChoice[]
   const remembered = indexByRef(memoryOf(job)?.subjects);
   const all = indexById(timetable.subjects);
 
-  return imported.subjects.flatMap(({ registers, ...subject }) => {
+  return imported.subjects.flatMap(({ registers, suggested, ...subject }) => {
     const { portalRef } = subject;
     const id = ownSubjectId(job, portalRef);
     if (!receiving.has(id)) return [];
