@@ -1,14 +1,18 @@
+import type { SyncApi } from '../api/syncApi';
 import { scrubFile } from '../db/wipe';
 import type { Device, Unsubscribe } from '../types/device';
 import { createCore } from './core';
 import type { Core, Feature } from './core';
+import { createSync } from './sync';
 
 /** What an entry point hands in: the phone, and the ways out of it. */
 export interface Platform {
   device: Device;
+  syncApi: SyncApi;
 }
 
 export interface Services extends Core {
+  sync: ReturnType<typeof createSync>;
   /** Starts the background work of every feature. */
   start: () => Unsubscribe;
   deleteAllData: () => Promise<void>;
@@ -16,7 +20,9 @@ export interface Services extends Core {
 
 export function createServices(platform: Platform): Services {
   const core = createCore(platform.device);
-  const features = {};
+  const features = {
+    sync: createSync(core, platform.syncApi),
+  };
   const everyFeature = Object.values<Feature>(features);
 
   return {

@@ -1,9 +1,11 @@
 import type { LocalDate } from '@leeway/protocol/dates';
 import type { ComponentType } from 'react';
+import type { Scheme } from '../constants/theme';
 
 export interface PickerProps {
   mode: 'date' | 'time';
   label: string;
+  scheme: Scheme;
   /** The `LocalDate` or `LocalTime` that the picker opens on. */
   value: string;
   minDate?: LocalDate;

@@ -24,7 +24,7 @@ export interface Semester {
   isCurrent: boolean;
   /** Null until the student is asked; excused classes are then ignored. */
   excusedPolicy: ExcusedPolicy | null;
-  /** Stands in for the grade rows of a semester that has none. */
+  /** Stands in for the semester's grade rows, until they make up its credits. */
   summary: { sgpa: number; credits: number } | null;
 }
 

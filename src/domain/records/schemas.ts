@@ -2,6 +2,7 @@ import { CLASS_KINDS } from '@leeway/protocol/classes';
 import { dayNumber, localDateSchema, localTimeSchema, weekdaySchema } from '@leeway/protocol/dates';
 import * as z from 'zod/mini';
 import type { Entity, RecordFields } from '../../types/records';
+import { SETTINGS_ID } from './ids';
 
 export const MAX_SEMESTER_DAYS = 731;
 
@@ -22,7 +23,7 @@ const provenance = {
 };
 
 const settings = z.object({
-  id,
+  id: z.literal(SETTINGS_ID),
   defaultTargetPct: targetPct,
   scale: z.enum(['10', '4', '10-sab', '4-plus-minus', '4.33', '5', '7', 'custom']),
   customLetters: z.array(

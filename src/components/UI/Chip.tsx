@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { DASHED, RADIUS, TOUCH_TARGET } from '../../constants/theme';
+import { makeStyles } from '../../hooks/theme';
+import { Icon } from './Icon';
+import type { IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import type { TouchableProps } from './Touchable';
+
+export interface ChipProps extends TouchableProps {
+  label: string;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  /** A dot in a subject's colour. */
+  dot?: string;
+  /** Pass it with the role "radio" or "checkbox". */
+  selected?: boolean;
+}
+
+export function Chip({
+  label,
+  icon,
+  trailingIcon,
+  dot,
+  selected,
+  style,
+  ...props
+}: ChipProps): ReactNode {
+  const styles = useStyles();
+  const ink = selected ? 'primary' : 'grey';
+  return (
+    <Touchable aria-checked={selected} style={[styles.target, style]} {...props}>
+      <View style={[styles.pill, selected && styles.selected]}>
+        {dot ? <View style={[styles.dot, { backgroundColor: dot }]} /> : null}
+        {icon && <Icon name={icon} size={16} color={ink} />}
+        <Text variant="label" color={ink}>
+          {label}
+        </Text>
+        {trailingIcon && <Icon name={trailingIcon} size={14} color={ink} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((palette) => ({
+  target: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
+  pill: {
+    minHeight: 36,
+    marginVertical: 4,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 12,
+    paddingVertical: 4,
+    borderRadius: RADIUS.hero,
+    borderWidth: DASHED.borderWidth,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
+  },
+  selected: { ...DASHED, borderColor: palette.primary, backgroundColor: palette.tint.primary },
+  dot: { width: 10, height: 10, borderRadius: 5 },
+}));

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GUTTER } from '../../constants/theme';
+import { makeStyles } from '../../hooks/theme';
+import { IconButton } from './IconButton';
+import { Inline, Stack } from './Layout';
+import { ScreenBody } from './ScreenBody';
+import type { ScreenBodyProps } from './ScreenBody';
+import { ScreenFrame } from './ScreenFrame';
+import { Text } from './Text';
+
+interface Props extends ScreenBodyProps {
+  title: string;
+  subtitle?: string;
+  /** Icon buttons at the right of the header. */
+  actions?: ReactNode;
+  /** Stays in view below the content and above the keyboard. The main button goes here. */
+  footer?: ReactNode;
+}
+
+/** A screen above the tabs, with a back button. */
+export function Screen({ title, subtitle, actions, footer, ...body }: Props): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  return (
+    <ScreenFrame>
+      <Inline gap={4} style={styles.header}>
+        <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
+        <Stack gap={0} grow>
+          <Text role="heading" variant="figure">
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="detail" color="grey">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Stack>
+        {actions}
+      </Inline>
+      <ScreenBody {...body} />
+      {footer ? (
+        <Stack gap={8} style={styles.footer}>
+          {footer}
+        </Stack>
+      ) : null}
+    </ScreenFrame>
+  );
+}
+
+const useStyles = makeStyles((palette) => ({
+  header: { paddingLeft: 4, paddingRight: GUTTER - 4, paddingVertical: 10 },
+  footer: {
+    paddingHorizontal: GUTTER,
+    paddingVertical: 12,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: palette.border,
+  },
+}));

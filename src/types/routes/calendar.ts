@@ -1,0 +1,1 @@
+export type CalendarRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ImportRoutes = Record<never, never>;
