@@ -1,0 +1,10 @@
+const { expo } = require('../app.json');
+
+// The app's own configuration, with its images found from this folder, plus the browser.
+const config = JSON.parse(JSON.stringify(expo).replaceAll('./assets/', '../assets/'));
+
+module.exports = {
+  ...config,
+  platforms: [...config.platforms, 'web'],
+  web: { favicon: '../assets/logo.png' },
+};

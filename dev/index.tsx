@@ -1,0 +1,22 @@
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+import { App } from '../App';
+import { createHttpSyncApi } from '../src/api/httpSyncApi';
+import { createServerClient } from '../src/api/serverClient';
+import { createPhone } from '../src/device/phone';
+import { createServices } from '../src/services';
+import { withBrowserStandIns } from './standIns/browser';
+
+// Browser tests name their own server before the page loads.
+const { leewayServerUrl } = globalThis as { leewayServerUrl?: string };
+const server = createServerClient(leewayServerUrl ?? process.env.EXPO_PUBLIC_SERVER_URL ?? null);
+const phone = createPhone();
+const services = createServices({
+  device: Platform.OS === 'web' ? withBrowserStandIns(phone) : phone,
+  syncApi: createHttpSyncApi(server),
+});
+
+// For the console, and for browser tests that start from given records.
+Object.assign(globalThis, { leeway: services });
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GUTTER } from '../constants/theme';
+import { Inline, Stack } from './UI/Layout';
+import { ScreenBody } from './UI/ScreenBody';
+import type { ScreenBodyProps } from './UI/ScreenBody';
+import { ScreenFrame } from './UI/ScreenFrame';
+import { Text } from './UI/Text';
+
+interface Props extends ScreenBodyProps {
+  title: string;
+  subtitle: string;
+  /** Icon buttons, before the assistant's. */
+  actions?: ReactNode;
+  chips?: ReactNode;
+}
+
+export function TabScreen({ title, subtitle, actions, chips, ...body }: Props): ReactNode {
+  return (
+    <ScreenFrame edges={['top', 'left', 'right']}>
+      <Stack gap={4} style={styles.header}>
+        <Inline>
+          <Stack gap={2} grow>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            <Text variant="detail" color="grey">
+              {subtitle}
+            </Text>
+          </Stack>
+          {actions}
+        </Inline>
+        <Inline wrap style={styles.chips}>
+          {chips}
+        </Inline>
+      </Stack>
+      <ScreenBody {...body} />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: GUTTER, paddingTop: 14, paddingBottom: 2 },
+  chips: { rowGap: 0 },
+});

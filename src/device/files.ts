@@ -1,0 +1,48 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import type { Files } from '../types/device';
+
+const EXPORTS_FOLDER = 'Exports';
+/** The other two are where the document picker and the printer put their copies. */
+const CACHE_FOLDERS = [EXPORTS_FOLDER, 'DocumentPicker', 'Print'];
+
+function exportFile(name: string): File {
+  const folder = new Directory(Paths.cache, EXPORTS_FOLDER);
+  folder.create({ idempotent: true });
+  // A name can hold the student's own text, such as the semester "2026/27".
+  return new File(folder, name.replace(/[\\/:*?"<>|#%\s]+/g, '-'));
+}
+
+export const files: Files = {
+  async pick() {
+    // No filter by type: apps that store files give calendars and backups many different ones.
+    const asset = (await getDocumentAsync()).assets?.[0];
+    if (!asset) return null;
+    const file = new File(asset.uri);
+    return { name: asset.name, size: file.size, text: () => file.text() };
+  },
+
+  async shareText({ name, mimeType, text }) {
+    const file = exportFile(name);
+    file.create({ overwrite: true });
+    file.write(text);
+    await shareAsync(file.uri, { mimeType });
+  },
+
+  async sharePdf({ name, html }) {
+    const printed = new File((await printToFileAsync({ html })).uri);
+    const file = exportFile(name);
+    await printed.move(file, { overwrite: true });
+    await shareAsync(file.uri, { mimeType: 'application/pdf' });
+  },
+
+  clearCache() {
+    for (const name of CACHE_FOLDERS) {
+      const folder = new Directory(Paths.cache, name);
+      if (folder.exists) folder.delete();
+    }
+    return Promise.resolve();
+  },
+};

@@ -1,0 +1,4 @@
+import type { ScreenMap } from '../../types/navigation';
+import type { AttendanceRoutes } from '../../types/routes/attendance';
+
+export const attendanceScreens: ScreenMap<AttendanceRoutes> = {};

@@ -1,0 +1,4 @@
+import type { ScreenMap } from '../../types/navigation';
+import type { CalendarRoutes } from '../../types/routes/calendar';
+
+export const calendarScreens: ScreenMap<CalendarRoutes> = {};

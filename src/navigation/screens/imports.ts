@@ -1,0 +1,4 @@
+import type { ScreenMap } from '../../types/navigation';
+import type { ImportRoutes } from '../../types/routes/imports';
+
+export const importScreens: ScreenMap<ImportRoutes> = {};

@@ -1,0 +1,4 @@
+import type { ScreenMap } from '../../types/navigation';
+import type { TimetableRoutes } from '../../types/routes/timetable';
+
+export const timetableScreens: ScreenMap<TimetableRoutes> = {};

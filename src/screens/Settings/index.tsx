@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { TabScreen } from '../../components/TabScreen';
+import { DataSection } from './components/DataSection';
+import { PreferencesSection } from './components/PreferencesSection';
+import { StudySection } from './components/StudySection';
+
+export function SettingsScreen(): ReactNode {
+  return (
+    <TabScreen title="Settings" subtitle="Your rules and your data">
+      <StudySection />
+      <PreferencesSection />
+      <DataSection />
+    </TabScreen>
+  );
+}
