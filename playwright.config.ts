@@ -1,5 +1,11 @@
 import { defineConfig } from '@playwright/test';
-import { APP_URL, findChromium, PORTS } from './test/e2e/support/environment';
+import {
+  APP_URL,
+  findChromium,
+  PORTS,
+  SERVER_URL,
+  TEST_PORTAL,
+} from './test/e2e/support/environment';
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -19,5 +25,13 @@ export default defineConfig({
   },
   webServer: [
     { command: `sirv dev/dist --quiet --host 127.0.0.1 --port ${PORTS.app}`, url: APP_URL },
+    {
+      command: `node --import tsx dev/server/throwaway.ts ${PORTS.server}`,
+      url: `${SERVER_URL}/health`,
+      env: { PORTALS: JSON.stringify([TEST_PORTAL]) },
+      timeout: 180_000,
+      // Gives it time to drop its database.
+      gracefulShutdown: { signal: 'SIGTERM', timeout: 30_000 },
+    },
   ],
 });

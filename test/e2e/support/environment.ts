@@ -6,6 +6,14 @@ export const PORTS = { app: firstPort, server: firstPort + 1, portal: firstPort 
 export const APP_URL = `http://127.0.0.1:${PORTS.app}`;
 export const SERVER_URL = `http://127.0.0.1:${PORTS.server}`;
 
+/** The server's one portal. Tests that need it serve it themselves. */
+export const TEST_PORTAL = {
+  id: 'test',
+  name: 'Test University',
+  kind: 'moodle',
+  url: `http://127.0.0.1:${PORTS.portal}`,
+};
+
 export function findChromium() {
   const onPath = (process.env.PATH ?? '')
     .split(path.delimiter)
