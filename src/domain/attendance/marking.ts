@@ -1,4 +1,5 @@
 import type { LocalDate } from '@leeway/protocol/dates';
+import * as z from 'zod/mini';
 import type { Change, MarkStatus, Semester } from '../../types/records';
 import type { Moment, Timetable } from '../../types/timetable';
 import { StudentError } from '../../utils/errors';
@@ -21,6 +22,14 @@ export type MarkWithoutSlot = Mark &
   Partial<ClassDetails>;
 
 const FUTURE_DATE = 'Future dates cannot be marked.';
+const MAX_NOTE_LENGTH = 200;
+
+export const noteRule = z.pipe(
+  z
+    .string()
+    .check(z.trim(), z.maxLength(MAX_NOTE_LENGTH, `Use at most ${MAX_NOTE_LENGTH} characters.`)),
+  z.transform((note) => note || null),
+);
 
 /** Why no class can be marked on this date, if there is a reason. */
 export function markDateProblem(

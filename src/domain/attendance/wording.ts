@@ -1,8 +1,9 @@
 import type { LocalDate } from '@leeway/protocol/dates';
-import type { MarkStatus } from '../../types/records';
+import type { MarkStatus, Session } from '../../types/records';
 import { groupBy } from '../../utils/collections';
 import type { Forecast } from './forecast';
 import type { Absence, Verdict } from './leave';
+import type { RegisterEntry } from './register';
 import type { Figure, Standing } from './standing';
 import { meetsTarget } from './tally';
 import type { Tally } from './tally';
@@ -15,6 +16,25 @@ export const MARK_LABELS: Record<MarkStatus, string> = {
   cancelled: 'Cancelled',
   excused: 'Excused',
 };
+
+export const MARK_OPTIONS = Object.entries(MARK_LABELS).map(([value, label]) => ({
+  value: value as MarkStatus,
+  label,
+}));
+
+export function portalWordOf({ portalWord, status }: Session): string {
+  return portalWord ?? MARK_LABELS[status];
+}
+
+/** What there is to say of a class besides its mark: the portal's word, a note, and the like. */
+export function remarksOn({ portal, own, mark, inOpeningCount }: RegisterEntry): string[] {
+  return [
+    portal && `Portal: ${portalWordOf(portal)}`,
+    portal && own && mark === own && 'Your mark counts',
+    inOpeningCount && 'Before counting began',
+    own?.note ?? portal?.note,
+  ].filter((remark) => typeof remark === 'string');
+}
 
 /** At most one decimal, and never rounded up onto the target: 74.96 reads 74.9%. */
 export function percentText({ tally, targetPct }: Pick<Figure, 'tally' | 'targetPct'>): string {

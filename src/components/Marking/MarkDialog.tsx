@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { noteRule } from '../../domain/attendance/marking';
+import { MARK_OPTIONS, portalWordOf } from '../../domain/attendance/wording';
+import type { RegisterEntry } from '../../domain/attendance/register';
+import { EXCUSED_QUESTION, useExcusedPolicy } from '../../hooks/useExcusedPolicy';
+import { useFormatTime } from '../../hooks/useFormatTime';
+import { useMarking } from '../../hooks/useMarking';
+import type { ExcusedPolicy } from '../../types/records';
+import { formatDate } from '../../utils/format';
+import { Dialog } from '../Modals/Dialog';
+import { Button } from '../UI/Button';
+import { ChipGroup } from '../UI/ChipGroup';
+import { Field } from '../UI/Field';
+import { Notice } from '../UI/Notice';
+import { TextField } from '../UI/TextField';
+
+interface Props {
+  entry: RegisterEntry;
+  subjectName: string;
+  onClose: () => void;
+}
+
+/** Everything that can be done to one class's mark. */
+export function MarkDialog({ entry, subjectName, onClose }: Props): ReactNode {
+  const marking = useMarking();
+  const formatTime = useFormatTime();
+  const [status, setStatus] = useState((entry.own ?? entry.portal)?.status);
+  const [typedNote, setTypedNote] = useState(entry.own?.note ?? '');
+  const [policy, setPolicy] = useState<ExcusedPolicy>();
+  const [hasTried, setHasTried] = useState(false);
+  const note = noteRule.safeParse(typedNote);
+  // The question is asked in place, since iOS cannot open one dialog beside another.
+  const asksPolicy = useExcusedPolicy().policy === null && status === 'excused';
+
+  async function save(): Promise<void> {
+    setHasTried(true);
+    if (!status || !note.success || (asksPolicy && !policy)) return;
+    const mark = { status, note: note.data };
+    if (await marking.mark([entry], mark, asksPolicy ? policy : undefined)) onClose();
+  }
+
+  async function clear(): Promise<void> {
+    if (await marking.clear(entry)) onClose();
+  }
+
+  const day = formatDate(entry.date, 'long');
+  const actions = (
+    <>
+      <Button label="Save" onPress={save} />
+      {entry.own && <Button variant="plain" tone="red" label="Clear mark" onPress={clear} />}
+    </>
+  );
+
+  return (
+    <Dialog
+      title={subjectName}
+      message={entry.start ? `${day}, ${formatTime(entry.start)}` : day}
+      actions={actions}
+      onCancel={onClose}
+    >
+      {entry.portal && entry.mark === entry.portal && (
+        <Notice
+          message={`The portal says “${portalWordOf(entry.portal)}”. That counts, unless you choose your own mark on the subject’s page.`}
+        />
+      )}
+      <Field label="Your mark" error={hasTried && !status ? 'Choose a mark.' : undefined}>
+        <ChipGroup
+          label="Your mark"
+          options={MARK_OPTIONS}
+          selected={status}
+          onSelect={setStatus}
+        />
+      </Field>
+      {asksPolicy && (
+        <Field
+          label={EXCUSED_QUESTION.title}
+          hint={EXCUSED_QUESTION.message}
+          error={hasTried && !policy ? 'Choose how they count.' : undefined}
+        >
+          <ChipGroup
+            label={EXCUSED_QUESTION.title}
+            options={EXCUSED_QUESTION.options.map(({ value, label }) => ({ value, label }))}
+            selected={policy}
+            onSelect={setPolicy}
+          />
+        </Field>
+      )}
+      <TextField
+        label="Note"
+        placeholder={status === 'excused' ? 'Such as medical leave' : 'Optional'}
+        value={typedNote}
+        error={note.error?.issues[0]?.message}
+        onChangeText={setTypedNote}
+      />
+    </Dialog>
+  );
+}
