@@ -31,7 +31,7 @@ async function loadJob(
   const semester = semesters.find(({ id }) => id === semesterId);
   if (!semester) throw goneError('semester');
   const timetable = await selectTimetable(db, semester);
-  return { imported, memory, semesters, timetable, now: momentOf(device.clock.now()) };
+  return { imported, memory, semesters, timetable, today: momentOf(device.clock.now()).date };
 }
 
 /** Plans and saves in one transaction, so that no edit or sync can slip in between. */

@@ -1,7 +1,7 @@
-import type { DateRange, Weekday } from '@leeway/protocol/dates';
+import type { DateRange, LocalDate, Weekday } from '@leeway/protocol/dates';
 import type { PortalSession, PortalSlot } from '@leeway/protocol/portal';
 import type { RecordSource, Semester } from './records';
-import type { Moment, Timetable } from './timetable';
+import type { Timetable } from './timetable';
 
 export interface ImportOrigin {
   source: Exclude<RecordSource, 'manual'>;
@@ -82,5 +82,5 @@ export interface ImportJob {
   semesters: readonly Semester[];
   /** From this source's last import. Ignored if that went into another semester. */
   memory: ImportMemory | null;
-  now: Moment;
+  today: LocalDate;
 }

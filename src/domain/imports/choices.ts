@@ -7,29 +7,11 @@ import type {
   ImportJob,
   SubjectChoice,
 } from '../../types/imports';
-import type { Subject } from '../../types/records';
 import { groupBy, indexById } from '../../utils/collections';
 import { semesterRange } from '../schedule/ranges';
-import { indexByRef, isFrom, memoryOf, ownSubjectId, recordsFrom } from './ownership';
+import { namesakeOf } from './matching';
+import { indexByRef, memoryOf, ownSubjectId, recordsFrom } from './ownership';
 import { offerDates, roomToGrow } from './semesterFit';
-
-/** "MA 201" and "ma201" are one label. */
-function labelsOf({ name, code }: Pick<Subject, 'name' | 'code'>): string[] {
-  return [name, code ?? name].map((label) => label.toLowerCase().replace(/[\s-]/g, ''));
-}
-
-/** The subjects that an imported one can be matched to. */
-export function matchableSubjects({ imported, timetable }: ImportJob): Subject[] {
-  return timetable.subjects.filter((subject) => !isFrom(imported, subject));
-}
-
-function namesakeOf(subject: ImportedSubject, candidates: readonly Subject[]): Subject | undefined {
-  const labels = labelsOf(subject);
-  const alike = candidates.filter((other) =>
-    labelsOf(other).some((label) => labels.includes(label)),
-  );
-  return alike.length === 1 ? alike[0] : undefined;
-}
 
 /** Where earlier imports put each subject, as far as the records show. A new phone has no more. */
 function homesInRecords({ imported, timetable }: ImportJob): Map<string, string> {
@@ -47,7 +29,6 @@ function subjectChoices(job: ImportJob, reach: DateRange): SubjectChoice[] {
   const subjects = indexById(job.timetable.subjects);
   const remembered = indexByRef(memoryOf(job)?.subjects);
   const homes = homesInRecords(job);
-  const candidates = matchableSubjects(job);
   const slotsOf = groupBy(job.imported.slots, ({ subjectRef }) => subjectRef);
 
   return job.imported.subjects.map((subject) => {
@@ -66,7 +47,7 @@ function subjectChoices(job: ImportJob, reach: DateRange): SubjectChoice[] {
       portalRef,
       included: homes.has(portalRef) || isWanted,
       name: storedName === undefined || storedName === last?.name ? subject.name : storedName,
-      subjectId: home ?? namesakeOf(subject, candidates)?.id ?? ownId,
+      subjectId: home ?? namesakeOf(job, subject)?.id ?? ownId,
     };
   });
 }
@@ -122,25 +103,10 @@ export function suggestChoices(job: ImportJob): ImportChoices {
 export function refreshChoices(job: ImportJob): ImportChoices {
   const dates = semesterRange(job.timetable.semester);
   const known = indexByRef(memoryOf(job)?.subjects);
-  const takesNewSubjects = job.now.date <= dates.until;
+  const takesNewSubjects = job.today <= dates.until;
   // A new subject that is passed over gets no choice, so it is still new at the next import.
   const subjects = subjectChoices(job, dates).filter(
     ({ portalRef, included }) => known.has(portalRef) || (included && takesNewSubjects),
   );
   return { subjects, leftOutSlotRefs: slotChoices(job), holidayRefs: holidayChoices(job), dates };
-}
-
-/** Sends a subject's classes, and those of any that were merged into it, to `subjectId`. */
-export function joinSubject(
-  job: ImportJob,
-  subjects: readonly SubjectChoice[],
-  portalRef: string,
-  subjectId: string,
-): SubjectChoice[] {
-  const ownId = ownSubjectId(job, portalRef);
-  return subjects.map((choice) =>
-    choice.portalRef === portalRef || choice.subjectId === ownId
-      ? { ...choice, subjectId }
-      : choice,
-  );
 }

@@ -63,8 +63,11 @@ export function importSlots(
  * What stays of a slot whose subject the source no longer lists. A portal lists only the courses in
  * progress, so absence says nothing of their classes. A calendar lists every class still to come.
  */
-export function afterSubjectVanished({ imported, timetable, now }: ImportJob, slot: Slot): Slot[] {
+export function afterSubjectVanished(
+  { imported, timetable, today }: ImportJob,
+  slot: Slot,
+): Slot[] {
   const rule = recurrenceOf(slot, timetable.semester);
-  if (imported.source === 'portal' || rule.until < now.date) return [slot];
-  return rule.from < now.date ? [{ ...slot, until: addDays(now.date, -1) }] : [];
+  if (imported.source === 'portal' || rule.until < today) return [slot];
+  return rule.from < today ? [{ ...slot, until: addDays(today, -1) }] : [];
 }

@@ -4,13 +4,12 @@ import type { Timetable } from '../../types/timetable';
 import { indexById } from '../../utils/collections';
 import { newSubject } from '../schedule/builders';
 import { indexByRef, isFrom, memoryOf, ownSubjectId, provenanceOf, recordsFrom } from './ownership';
+import { receivingIds } from './ticked';
 
 /** The records for the imported subjects that receive classes. What the student edited is kept. */
 export function importSubjects(job: ImportJob, choices: readonly SubjectChoice[]): Subject[] {
   const { imported, timetable } = job;
-  const receiving = new Set(
-    choices.filter(({ included }) => included).map(({ subjectId }) => subjectId),
-  );
+  const receiving = receivingIds(choices);
   const chosen = indexByRef(choices);
   const remembered = indexByRef(memoryOf(job)?.subjects);
   const all = indexById(timetable.subjects);

@@ -4,7 +4,7 @@ import type { ImportChoices, ImportJob } from '../../types/imports';
 import { sumBy } from '../../utils/collections';
 import { isWithin } from '../schedule/ranges';
 import { roomToGrow } from './semesterFit';
-import { ticked } from './ticked';
+import { receivingIds, ticked } from './ticked';
 
 export interface ImportSummary {
   subjects: number;
@@ -14,8 +14,6 @@ export interface ImportSummary {
   outsideDates: number;
   /** Classes that belong to an earlier or a later semester of the student's. */
   inOtherSemesters: number;
-  /** The marks of both kinds of class. */
-  marksLeftOut: number;
 }
 
 export function summariseImport(job: ImportJob, choices: ImportChoices): ImportSummary {
@@ -28,12 +26,10 @@ export function summariseImport(job: ImportJob, choices: ImportChoices): ImportS
   const inReach = classesIn(roomToGrow(job));
   const marks = sessions.filter(({ date }) => isWithin(date, dates)).length;
   return {
-    subjects: new Set(subjects.filter(({ included }) => included).map(({ subjectId }) => subjectId))
-      .size,
+    subjects: receivingIds(subjects).size,
     classes,
     marks,
     outsideDates: inReach - classes,
     inOtherSemesters: classesIn() - inReach,
-    marksLeftOut: sessions.length - marks,
   };
 }

@@ -1,4 +1,4 @@
-import type { ImportChoices } from '../../types/imports';
+import type { ImportChoices, SubjectChoice } from '../../types/imports';
 import { indexByRef } from './ownership';
 
 export type Ticks = Pick<ImportChoices, 'subjects' | 'leftOutSlotRefs'>;
@@ -18,4 +18,9 @@ export function ticked<T extends { portalRef: string; subjectRef: string }>(
     if (!choice?.included || leftOut.has(item.portalRef)) return [];
     return { ...item, subjectId: choice.subjectId };
   });
+}
+
+/** The ids of the subjects that the ticked ones go to. */
+export function receivingIds(subjects: readonly SubjectChoice[]): Set<string> {
+  return new Set(subjects.filter(({ included }) => included).map(({ subjectId }) => subjectId));
 }

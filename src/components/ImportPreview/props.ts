@@ -1,0 +1,7 @@
+import type { ImportChoices, ImportJob } from '../../types/imports';
+
+export interface ChoiceProps {
+  job: ImportJob;
+  choices: ImportChoices;
+  onChange: (changes: Partial<ImportChoices>) => void;
+}
