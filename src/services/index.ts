@@ -4,6 +4,7 @@ import type { Device, Unsubscribe } from '../types/device';
 import { createCore } from './core';
 import type { Core, Feature } from './core';
 import { createSync } from './sync';
+import type { Sync } from './sync';
 
 /** What an entry point hands in: the phone, and the ways out of it. */
 export interface Platform {
@@ -12,7 +13,7 @@ export interface Platform {
 }
 
 export interface Services extends Core {
-  sync: ReturnType<typeof createSync>;
+  sync: Sync;
   /** Starts the background work of every feature. */
   start: () => Unsubscribe;
   deleteAllData: () => Promise<void>;

@@ -1,4 +1,5 @@
 import { FirstSemesterScreen } from '../../screens/FirstSemester';
+import { RestoreBackupScreen } from '../../screens/RestoreBackup';
 import { SemesterEditorScreen } from '../../screens/SemesterEditor';
 import { SemestersScreen } from '../../screens/Semesters';
 import type { ScreenMap } from '../../types/navigation';
@@ -8,4 +9,5 @@ export const shellScreens: ScreenMap<ShellRoutes> = {
   FirstSemester: () => FirstSemesterScreen,
   Semesters: () => SemestersScreen,
   SemesterEditor: () => SemesterEditorScreen,
+  RestoreBackup: () => RestoreBackupScreen,
 };

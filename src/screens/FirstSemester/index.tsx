@@ -19,7 +19,11 @@ const SCALES = [
   { value: '4', label: '4-point' },
 ];
 
-export function FirstSemesterScreen({ navigation }: ScreenProps<'FirstSemester'>): ReactNode {
+export function FirstSemesterScreen({
+  navigation,
+  route,
+}: ScreenProps<'FirstSemester'>): ReactNode {
+  const { dates } = route.params ?? {};
   const save = useSave();
   const settings = useSettings();
   const { random } = useDevice();
@@ -27,8 +31,8 @@ export function FirstSemesterScreen({ navigation }: ScreenProps<'FirstSemester'>
     schema: firstSemesterRules,
     defaultValues: {
       name: '',
-      startDate: '',
-      endDate: '',
+      startDate: dates?.from ?? '',
+      endDate: dates?.until ?? '',
       defaultTargetPct: String(settings.defaultTargetPct),
       scale: '10',
     },
@@ -38,7 +42,7 @@ export function FirstSemesterScreen({ navigation }: ScreenProps<'FirstSemester'>
         put('semester', semester),
         patch('settings', settings.id, { defaultTargetPct, scale }),
       ]);
-      if (saved) navigation.popToTop();
+      if (saved) navigation.goBack();
     },
   });
 

@@ -21,7 +21,7 @@ export function SemesterEditorScreen({
   navigation,
   route,
 }: ScreenProps<'SemesterEditor'>): ReactNode {
-  const { semesterId, earlier, makeCurrent: startsAsCurrent = false } = route.params ?? {};
+  const { semesterId, earlier, dates, makeCurrent: startsAsCurrent = false } = route.params ?? {};
   const save = useSave();
   const { random } = useDevice();
   const semesters = useSemesters();
@@ -32,7 +32,10 @@ export function SemesterEditorScreen({
 
   const { form, submit, isSubmitting, unguarded } = useEditorForm({
     schema: semesterRules,
-    defaultValues: existing ?? suggestSemester(neighbour, earlier ? -1 : 1),
+    defaultValues: existing ?? {
+      ...suggestSemester(neighbour, earlier ? -1 : 1),
+      ...(dates && { startDate: dates.from, endDate: dates.until }),
+    },
     async onSubmit(details) {
       const id = semesterId ?? random.uuid();
       const saved = await save([

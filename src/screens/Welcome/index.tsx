@@ -8,9 +8,25 @@ import { RowGroup } from '../../components/UI/RowGroup';
 import { ScreenBody } from '../../components/UI/ScreenBody';
 import { ScreenFrame } from '../../components/UI/ScreenFrame';
 import { Text } from '../../components/UI/Text';
+import { useDialogs } from '../../state/dialog';
+
+const RESTORE_SOURCES = [
+  {
+    value: 'RestoreBackup',
+    label: 'From a backup file',
+    detail: 'A JSON file that Leeway exported',
+  },
+] as const;
 
 export function WelcomeScreen(): ReactNode {
   const navigation = useNavigation();
+  const { choose } = useDialogs();
+
+  async function restore(): Promise<void> {
+    const screen = await choose({ title: 'Restore', options: RESTORE_SOURCES });
+    if (screen) navigation.navigate(screen);
+  }
+
   return (
     <ScreenFrame>
       <ScreenBody>
@@ -29,6 +45,13 @@ export function WelcomeScreen(): ReactNode {
             title="Manual"
             detail="Type or paste your timetable. Works at any university."
             onPress={() => navigation.navigate('FirstSemester')}
+          />
+          <Row
+            icon="cloud-download-outline"
+            tone="amber"
+            title="Restore"
+            detail="From cloud sync or a backup file."
+            onPress={restore}
           />
         </RowGroup>
         <Text variant="caption" color="grey" centered>

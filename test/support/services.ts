@@ -1,0 +1,11 @@
+import { createServices } from '../../src/services';
+import { testDevice } from './device';
+import { memorySyncServer } from './memorySyncApi';
+
+/** All of the app's services on a phone in memory. */
+export function testServices(device = testDevice(), platform = {}) {
+  return {
+    ...createServices({ device, syncApi: memorySyncServer().connect(), ...platform }),
+    device,
+  };
+}
