@@ -5,6 +5,7 @@ import { createHttpSyncApi } from '../src/api/httpSyncApi';
 import { createServerClient } from '../src/api/serverClient';
 import { createPhone } from '../src/device/phone';
 import { createServices } from '../src/services';
+import { offerSampleStudent } from './sampleStudent';
 import { withBrowserStandIns } from './standIns/browser';
 
 // Browser tests name their own server before the page loads.
@@ -16,6 +17,7 @@ const services = createServices({
   syncApi: createHttpSyncApi(server),
 });
 
+offerSampleStudent(services);
 // For the console, and for browser tests that start from given records.
 Object.assign(globalThis, { leeway: services });
 
