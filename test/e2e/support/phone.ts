@@ -83,6 +83,13 @@ export class Phone {
     await this.tap('Done');
   }
 
+  async fillFirstSemester(startDate = '2027-01-11', endDate = '2027-04-25') {
+    await this.type('Semester name', 'Sem 1');
+    await this.pick('Start date', startDate);
+    await this.pick('End date', endDate);
+    await this.tap('Get started');
+  }
+
   /** Taps a control that shares a file, and gives that file. */
   async receiveFile(control: Name) {
     const [download] = await Promise.all([this.page.waitForEvent('download'), this.tap(control)]);
