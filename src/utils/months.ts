@@ -9,3 +9,8 @@ export function monthOf(date: LocalDate): DateRange {
   const from = firstOfMonth(date);
   return { from, until: addDays(firstOfMonth(addDays(from, 31)), -1) };
 }
+
+export function nearestWithin(date: LocalDate, { from, until }: DateRange): LocalDate {
+  if (date < from) return from;
+  return date > until ? until : date;
+}

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { noteRule } from '../../domain/attendance/marking';
-import { MARK_OPTIONS, portalWordOf } from '../../domain/attendance/wording';
+import { MARK_OPTIONS, portalWordOf, whenText } from '../../domain/attendance/wording';
 import type { RegisterEntry } from '../../domain/attendance/register';
 import { EXCUSED_QUESTION, useExcusedPolicy } from '../../hooks/useExcusedPolicy';
 import { useFormatTime } from '../../hooks/useFormatTime';
 import { useMarking } from '../../hooks/useMarking';
 import type { ExcusedPolicy } from '../../types/records';
-import { formatDate } from '../../utils/format';
 import { Dialog } from '../Modals/Dialog';
 import { Button } from '../UI/Button';
 import { ChipGroup } from '../UI/ChipGroup';
@@ -44,7 +43,6 @@ export function MarkDialog({ entry, subjectName, onClose }: Props): ReactNode {
     if (await marking.clear(entry)) onClose();
   }
 
-  const day = formatDate(entry.date, 'long');
   const actions = (
     <>
       <Button label="Save" onPress={save} />
@@ -55,7 +53,7 @@ export function MarkDialog({ entry, subjectName, onClose }: Props): ReactNode {
   return (
     <Dialog
       title={subjectName}
-      message={entry.start ? `${day}, ${formatTime(entry.start)}` : day}
+      message={whenText(entry, formatTime)}
       actions={actions}
       onCancel={onClose}
     >

@@ -21,3 +21,5 @@ export const VERDICT_LOOKS: Record<Verdict['kind'], Look> = {
   recovers: { tone: 'amber', icon: 'trending-down' },
   'cannot-recover': { tone: 'red', icon: 'close' },
 };
+
+export const UNMARKED_LOOK: Look = { tone: 'amber', icon: 'help' };

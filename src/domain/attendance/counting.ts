@@ -1,4 +1,4 @@
-import type { ExcusedPolicy } from '../../types/records';
+import type { ExcusedPolicy, MarkStatus } from '../../types/records';
 import { sumBy } from '../../utils/collections';
 import type { RegisterEntry } from './register';
 import { addTallies, NOTHING_HELD } from './tally';
@@ -30,4 +30,9 @@ export function tallyOfEntries(
 
 export function unitsOf(entries: readonly RegisterEntry[]): number {
   return sumBy(entries, ({ units }) => units);
+}
+
+/** The classes with this mark since counting began. */
+export function markedAs(entries: readonly RegisterEntry[], status: MarkStatus): RegisterEntry[] {
+  return entries.filter(({ mark, inOpeningCount }) => mark?.status === status && !inOpeningCount);
 }

@@ -1,7 +1,9 @@
 import { meetsTarget } from './tally';
 import type { Tally } from './tally';
 
-export type AttendanceStatus = 'green' | 'amber' | 'red' | 'grey';
+/** The most urgent first. */
+export const STATUSES = ['red', 'amber', 'green', 'grey'] as const;
+export type AttendanceStatus = (typeof STATUSES)[number];
 
 export interface Forecast {
   status: AttendanceStatus;

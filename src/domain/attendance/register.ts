@@ -102,9 +102,15 @@ export function isUpcoming(entry: RegisterEntry, now: Moment): boolean {
   return isOpen(entry) && !isUnmarked(entry, now);
 }
 
+/** The portal credits some of the class but not all, as for Late. */
+export function isPartCredit({ share }: Session): boolean {
+  return share !== null && share.earned > 0 && share.earned < share.of;
+}
+
+export type DisputedEntry = RegisterEntry & { portal: Session; own: Session };
+
 /** The portal and the student marked this class differently. */
-export function isDisputed({ portal, own }: RegisterEntry): boolean {
-  if (!portal || !own) return false;
-  const partCredit = portal.share !== null && portal.share.earned < portal.share.of;
-  return own.status !== portal.status || (own.status === 'attended' && partCredit);
+export function isDisputed(entry: RegisterEntry): entry is DisputedEntry {
+  const { portal, own } = entry;
+  return portal !== null && own !== null && (own.status !== portal.status || isPartCredit(portal));
 }

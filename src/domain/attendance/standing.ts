@@ -4,7 +4,7 @@ import type { ExcusedPolicy, Subject } from '../../types/records';
 import type { Moment, Timetable } from '../../types/timetable';
 import { groupBy } from '../../utils/collections';
 import { tallyOfEntries } from './counting';
-import { forecast } from './forecast';
+import { forecast, STATUSES } from './forecast';
 import type { Forecast } from './forecast';
 import { isUnmarked, isUpcoming, wholeRegister } from './register';
 import type { RegisterEntry } from './register';
@@ -30,6 +30,8 @@ export interface Standing extends Figure {
   excusedPolicy: ExcusedPolicy | null;
   /** Every class of the semester, in time order. */
   entries: RegisterEntry[];
+  /** The classes that are marked, or should be by now. */
+  history: RegisterEntry[];
   unmarked: RegisterEntry[];
   upcoming: RegisterEntry[];
   /** Each kind that has been held. An opening count has no kind, so it is in none of these. */
@@ -68,6 +70,7 @@ export function standingOf(
   const { excusedPolicy } = timetable.semester;
   const targetPct = subject.targetPct ?? defaultTargetPct;
   const entries = wholeRegister(subjectTimetables(timetable)(subject));
+  const history = entries.filter((entry) => entry.mark !== null || isUnmarked(entry, now));
   const upcoming = entries.filter((entry) => isUpcoming(entry, now));
 
   const byKind = CLASS_KINDS.map((kind) => {
@@ -82,7 +85,8 @@ export function standingOf(
     subject,
     excusedPolicy,
     entries,
-    unmarked: entries.filter((entry) => isUnmarked(entry, now)),
+    history,
+    unmarked: history.filter(({ mark }) => mark === null),
     upcoming,
     byKind,
     term: isScheduled ? termForecast(tally, upcoming, targetPct) : null,
@@ -97,4 +101,14 @@ export function standingsOf(timetable: Timetable, options: StandingOptions): Sta
 /** Total attended over total held. */
 export function overallOf(figures: readonly Figure[], targetPct: number): Figure {
   return figureOf(figures.map(({ tally }) => tally).reduce(addTallies, NOTHING_HELD), targetPct);
+}
+
+/** Orders subjects by how much they need the student's attention. */
+export function troubleFirst(a: Standing, b: Standing): number {
+  const leeway = ({ forecast }: Standing): number => forecast.canMiss - forecast.mustAttend;
+  return (
+    STATUSES.indexOf(a.forecast.status) - STATUSES.indexOf(b.forecast.status) ||
+    leeway(a) - leeway(b) ||
+    a.subject.name.localeCompare(b.subject.name)
+  );
 }

@@ -1,7 +1,10 @@
-import type { LocalDate } from '@leeway/protocol/dates';
-import type { MarkStatus, Session } from '../../types/records';
+import { addDays } from '@leeway/protocol/dates';
+import type { LocalDate, LocalTime } from '@leeway/protocol/dates';
+import { KIND_LABELS } from '../../constants/classKinds';
+import type { ExcusedPolicy, MarkStatus, OpeningCount, Session } from '../../types/records';
 import { groupBy } from '../../utils/collections';
-import type { Forecast } from './forecast';
+import { formatDate } from '../../utils/format';
+import type { AttendanceStatus, Forecast } from './forecast';
 import type { Absence, Verdict } from './leave';
 import type { RegisterEntry } from './register';
 import type { Figure, Standing } from './standing';
@@ -17,10 +20,34 @@ export const MARK_LABELS: Record<MarkStatus, string> = {
   excused: 'Excused',
 };
 
+export const POLICY_TEXT: Record<ExcusedPolicy, string> = {
+  attended: 'Excused classes count as attended',
+  missed: 'Excused classes count as missed',
+  ignored: 'Excused classes are not counted',
+};
+
 export const MARK_OPTIONS = Object.entries(MARK_LABELS).map(([value, label]) => ({
   value: value as MarkStatus,
   label,
 }));
+
+export function markLabel({ mark }: RegisterEntry): string {
+  return mark ? MARK_LABELS[mark.status] : 'Unmarked';
+}
+
+/** "Tue 12 Jan, 10:00". */
+export function whenText(
+  { date, start }: RegisterEntry,
+  formatTime: (time: LocalTime) => string,
+): string {
+  const day = formatDate(date, 'withWeekday');
+  return start ? `${day}, ${formatTime(start)}` : day;
+}
+
+export function openingText(opening: OpeningCount): string {
+  if (opening.held === 0) return `Counted from ${formatDate(addDays(opening.asOf, 1))}`;
+  return `${tallyText(opening, ' of ')} attended up to ${formatDate(opening.asOf)}`;
+}
 
 export function portalWordOf({ portalWord, status }: Session): string {
   return portalWord ?? MARK_LABELS[status];
@@ -61,9 +88,22 @@ export function forecastText({ status, canMiss, mustAttend, unreachable }: Forec
 }
 
 /** The status in words, so that it never rests on colour alone. */
-export function statusText({ tally, targetPct, forecast }: Figure): string {
-  const amber = meetsTarget(tally, targetPct) ? 'On the edge' : 'Just under target';
-  return { green: 'Safe', amber, red: 'Under target', grey: 'Not started' }[forecast.status];
+export const STATUS_LABELS: Record<AttendanceStatus, string> = {
+  red: 'At risk',
+  amber: 'Borderline',
+  green: 'Safe',
+  grey: 'Not started',
+};
+
+export function statusText({ forecast }: Figure): string {
+  return STATUS_LABELS[forecast.status];
+}
+
+/** A figure as a screen reader says it. */
+export function figureSentence(figure: Figure): string {
+  const { tally, targetPct } = figure;
+  if (tally.held === 0) return `Target ${targetPct}%`;
+  return `${statusText(figure)}: ${percentText(figure)}, ${tallyText(tally, ' of ')} attended, target ${targetPct}%`;
 }
 
 /** Such as "a lab counts as 3", for each kind of class that counts as more than one. */
@@ -100,4 +140,20 @@ export function outOfReachText({ term, targetPct }: Standing): string | null {
   if (!term?.outOfReach) return null;
   if (term.unitsLeft === 0) return 'Out of reach: no classes are left';
   return `Out of reach this semester: ${percentText({ tally: term.best, targetPct })} at best`;
+}
+
+/** The rest of the semester in a line. Null if nothing is left, or the target is out of reach. */
+export function termLine({ term }: Standing, formatDate: FormatDate): string | null {
+  if (!term || term.unitsLeft === 0 || term.outOfReach) return null;
+  if (term.backOnTarget) return `Back on target by ${formatDate(term.backOnTarget)}`;
+  if (term.allowance === 0) return `None to spare of the ${term.unitsLeft} left this term`;
+  return `${term.allowance} to spare of the ${term.unitsLeft} left this term`;
+}
+
+/** Some colleges judge lectures, labs and tutorials each alone. */
+export function kindWarnings({ byKind }: Standing): string[] {
+  if (byKind.length < 2) return [];
+  return byKind
+    .filter((figure) => !meetsTarget(figure.tally, figure.targetPct))
+    .map((figure) => `${KIND_LABELS[figure.kind]}s alone are under target: ${percentText(figure)}`);
 }
