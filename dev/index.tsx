@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../App';
 import { createHttpSyncApi } from '../src/api/httpSyncApi';
 import { createServerClient } from '../src/api/serverClient';
@@ -7,6 +8,9 @@ import { createPhone } from '../src/device/phone';
 import { createServices } from '../src/services';
 import { offerSampleStudent } from './sampleStudent';
 import { withBrowserStandIns } from './standIns/browser';
+
+// Phones do this by default: it takes the tabs that are not open off the page.
+enableScreens();
 
 // Browser tests name their own server before the page loads.
 const { leewayServerUrl } = globalThis as { leewayServerUrl?: string };

@@ -1,6 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { enableScreens } from 'react-native-screens';
 import { AttendanceScreen } from '../screens/Attendance';
 import { GradesScreen } from '../screens/Grades';
 import { SettingsScreen } from '../screens/Settings';
@@ -9,9 +8,6 @@ import { TodayScreen } from '../screens/Today';
 import { useRecordsStore } from '../state/records';
 import type { TabRoutes } from '../types/navigation';
 import { TabBar } from './TabBar';
-
-// On by default on phones. In a browser it takes the other tabs out of the keyboard's reach.
-enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

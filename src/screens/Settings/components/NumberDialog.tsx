@@ -31,8 +31,9 @@ export function NumberDialog({
 
   async function save(): Promise<void> {
     const result = rule.safeParse(text);
-    setError(result.error?.issues[0]?.message);
-    if (result.success && (await onSave(result.data))) onClose();
+    if (!result.success) setError(result.error.issues[0]?.message);
+    else if (await onSave(result.data)) onClose();
+    else setError('Not saved. Try again.');
   }
 
   return (
