@@ -1,7 +1,8 @@
 import { selectLive, selectTimetable } from '../db/live';
 import type { Db } from '../db/open';
 import { refreshChoices } from '../domain/imports/choices';
-import { planImport, planRemoval, rememberImport } from '../domain/imports/plan';
+import { rememberImport } from '../domain/imports/memory';
+import { planImport, planRemoval } from '../domain/imports/plan';
 import { summariseImport } from '../domain/imports/summary';
 import type { ImportSummary } from '../domain/imports/summary';
 import type { ImportChoices, ImportJob, ImportMemory, ImportOrigin } from '../types/imports';

@@ -1,5 +1,4 @@
 import type { DateRange } from '@leeway/protocol/dates';
-import { recurrenceDates } from '@leeway/protocol/recurrence';
 import type {
   ImportChoices,
   ImportedSlot,
@@ -10,8 +9,9 @@ import type {
 import { groupBy, indexById } from '../../utils/collections';
 import { semesterRange } from '../schedule/ranges';
 import { namesakeOf } from './matching';
-import { indexByRef, memoryOf, ownSubjectId, recordsFrom } from './ownership';
-import { offerDates, roomToGrow } from './semesterFit';
+import { memoryOf } from './memory';
+import { indexByRef, ownSubjectId, recordsFrom } from './ownership';
+import { hasClassesIn, offerDates, roomToGrow } from './semesterFit';
 
 /** Where earlier imports put each subject, as far as the records show. A new phone has no more. */
 function homesInRecords({ imported, timetable }: ImportJob): Map<string, string> {
@@ -29,7 +29,7 @@ function subjectChoices(job: ImportJob, reach: DateRange): SubjectChoice[] {
   const subjects = indexById(job.timetable.subjects);
   const remembered = indexByRef(memoryOf(job)?.subjects);
   const homes = homesInRecords(job);
-  const slotsOf = groupBy(job.imported.slots, ({ subjectRef }) => subjectRef);
+  const isInReach = hasClassesIn(job, reach);
 
   return job.imported.subjects.map((subject) => {
     const { portalRef, suggested = true } = subject;
@@ -39,10 +39,8 @@ function subjectChoices(job: ImportJob, reach: DateRange): SubjectChoice[] {
       (id) => id && subjects.has(id),
     );
     const storedName = subjects.get(ownId)?.name;
-    const isInReach =
-      slotsOf.get(portalRef)?.some((slot) => recurrenceDates(slot, reach).length > 0) ?? true;
     // One that was imported and has no subject now was deleted by the student.
-    const isWanted = last ? last.included && home !== undefined : suggested && isInReach;
+    const isWanted = last ? last.included && home !== undefined : suggested && isInReach(portalRef);
     return {
       portalRef,
       included: homes.has(portalRef) || isWanted,

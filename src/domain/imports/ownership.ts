@@ -1,5 +1,5 @@
 import { dequal } from 'dequal';
-import type { ImportJob, ImportMemory, ImportOrigin } from '../../types/imports';
+import type { ImportJob, ImportOrigin } from '../../types/imports';
 import type { Change, Entity, Provenance, RecordFields } from '../../types/records';
 import { indexById } from '../../utils/collections';
 import { put, remove } from '../records/changes';
@@ -50,10 +50,6 @@ export function importedId(
 /** The id that an imported subject has when it is not part of another. */
 export function ownSubjectId({ imported, timetable }: ImportJob, portalRef: string): string {
   return importedId('subject', timetable.semester.id, imported, portalRef);
-}
-
-export function memoryOf({ memory, timetable }: ImportJob): ImportMemory | null {
-  return memory?.semesterId === timetable.semester.id ? memory : null;
 }
 
 /** The fewest changes that turn `stored` into `wanted`. */

@@ -1,6 +1,6 @@
 import { weekdayOf } from '@leeway/protocol/dates';
 import { recurrenceDates } from '@leeway/protocol/recurrence';
-import type { ImportChoices, ImportJob, ImportMemory, ImportOrigin } from '../../types/imports';
+import type { ImportChoices, ImportJob, ImportOrigin } from '../../types/imports';
 import type { Change, Session, Slot, SpecialDay } from '../../types/records';
 import type { Timetable } from '../../types/timetable';
 import { indexById } from '../../utils/collections';
@@ -11,7 +11,6 @@ import { importMarks, marksOfUnreadRegisters } from './marks';
 import {
   importedId,
   indexByRef,
-  memoryOf,
   ownSubjectId,
   provenanceOf,
   reconcile,
@@ -142,21 +141,4 @@ export function planRemoval(origin: ImportOrigin, timetable: Timetable): Change[
     sessions: [],
     specialDays: [],
   });
-}
-
-/** What to keep, once the plan is saved, for this source's next import. */
-export function rememberImport(job: ImportJob, choices: ImportChoices): ImportMemory {
-  const { subjects, slots, holidays } = job.imported;
-  const chosen = indexByRef(choices.subjects);
-  const decided = subjects.flatMap(({ portalRef, name, code }) => {
-    const choice = chosen.get(portalRef);
-    return choice ? { ...choice, name, code } : [];
-  });
-  return {
-    semesterId: job.timetable.semester.id,
-    subjects: [...indexByRef([...(memoryOf(job)?.subjects ?? []), ...decided]).values()],
-    slots: slots.map(({ portalRef, units }) => ({ portalRef, units })),
-    leftOutSlotRefs: choices.leftOutSlotRefs,
-    offeredHolidayRefs: holidays.map(({ portalRef }) => portalRef),
-  };
 }

@@ -2,6 +2,7 @@ import { addDays } from '@leeway/protocol/dates';
 import type { DateRange, LocalDate } from '@leeway/protocol/dates';
 import { recurrenceDates } from '@leeway/protocol/recurrence';
 import type { ImportJob } from '../../types/imports';
+import { groupBy } from '../../utils/collections';
 import { isWithin, semesterRange } from '../schedule/ranges';
 import { ticked } from './ticked';
 import type { Ticks } from './ticked';
@@ -21,7 +22,17 @@ export function roomToGrow({ timetable: { semester }, semesters }: ImportJob): D
   };
 }
 
-function spanOf(dates: LocalDate[]): DateRange | null {
+/** Gives a test of whether a subject has classes in `range`. One with none at all passes. */
+export function hasClassesIn(
+  { imported }: ImportJob,
+  range: DateRange,
+): (subjectRef: string) => boolean {
+  const slotsOf = groupBy(imported.slots, ({ subjectRef }) => subjectRef);
+  return (ref) => slotsOf.get(ref)?.some((slot) => recurrenceDates(slot, range).length > 0) ?? true;
+}
+
+/** From the first of these dates to the last. Null unless that is more than one day. */
+export function spanOf(dates: LocalDate[]): DateRange | null {
   const [from] = dates.sort();
   const until = dates.at(-1);
   return from && until && from < until ? { from, until } : null;

@@ -5,7 +5,8 @@ import type { ImportedSlot, ImportJob } from '../../types/imports';
 import type { Slot } from '../../types/records';
 import { groupBy } from '../../utils/collections';
 import { recurrenceOf } from '../schedule/slotDates';
-import { importedId, indexByRef, memoryOf, provenanceOf, recordsFrom } from './ownership';
+import { memoryOf } from './memory';
+import { importedId, indexByRef, provenanceOf, recordsFrom } from './ownership';
 import type { Imported } from './ownership';
 import type { Placed } from './ticked';
 

@@ -3,7 +3,8 @@ import type { Subject } from '../../types/records';
 import type { Timetable } from '../../types/timetable';
 import { indexById } from '../../utils/collections';
 import { newSubject } from '../schedule/builders';
-import { indexByRef, isFrom, memoryOf, ownSubjectId, provenanceOf, recordsFrom } from './ownership';
+import { memoryOf } from './memory';
+import { indexByRef, isFrom, ownSubjectId, provenanceOf, recordsFrom } from './ownership';
 import { receivingIds } from './ticked';
 
 /** The records for the imported subjects that receive classes. What the student edited is kept. */
