@@ -6,6 +6,8 @@ import { Text } from './Text';
 
 export interface FieldProps {
   label: string;
+  /** For a field that a column heading names. Screen readers still get the label. */
+  labelHidden?: boolean;
   hint?: string;
   error?: string;
   /** Shares a row with other fields. */
@@ -15,6 +17,7 @@ export interface FieldProps {
 /** A control with its label above it, and its error or hint below. */
 export function Field({
   label,
+  labelHidden,
   hint,
   error,
   grow,
@@ -22,7 +25,7 @@ export function Field({
 }: FieldProps & { children: ReactNode }): ReactNode {
   return (
     <Stack gap={6} grow={grow}>
-      <Text variant="label">{label}</Text>
+      {!labelHidden && <Text variant="label">{label}</Text>}
       {children}
       {error ? (
         <Text role="alert" variant="detail" color="red">

@@ -17,16 +17,22 @@ interface Props extends ScreenBodyProps {
   actions?: ReactNode;
   /** Stays in view below the content and above the keyboard. The main button goes here. */
   footer?: ReactNode;
+  /** For a step within a screen. The default leaves the screen. */
+  onBack?: () => void;
 }
 
 /** A screen above the tabs, with a back button. */
-export function Screen({ title, subtitle, actions, footer, ...body }: Props): ReactNode {
+export function Screen({ title, subtitle, actions, footer, onBack, ...body }: Props): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   return (
     <ScreenFrame>
       <Inline gap={4} style={styles.header}>
-        <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
+        <IconButton
+          icon="chevron-back"
+          label="Back"
+          onPress={onBack ?? (() => navigation.goBack())}
+        />
         <Stack gap={0} grow>
           <Text role="heading" variant="figure">
             {title}

@@ -12,6 +12,7 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onFocu
 
 export function TextField({
   label,
+  labelHidden,
   hint,
   error,
   grow,
@@ -22,7 +23,7 @@ export function TextField({
   const styles = useControlStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <Field label={label} hint={hint} error={error} grow={grow}>
+    <Field label={label} labelHidden={labelHidden} hint={hint} error={error} grow={grow}>
       <TextInput
         aria-label={label}
         placeholderTextColor={palette.grey}
