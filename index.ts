@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './App';
+import { createHttpPortalSource } from './src/api/httpPortalSource';
 import { createHttpSyncApi } from './src/api/httpSyncApi';
 import { createServerClient, releaseServerUrl } from './src/api/serverClient';
 import { createPhone } from './src/device/phone';
@@ -10,6 +11,7 @@ const server = createServerClient(releaseServerUrl(process.env.EXPO_PUBLIC_SERVE
 const services = createServices({
   device: createPhone(),
   syncApi: createHttpSyncApi(server),
+  portalSource: createHttpPortalSource(server),
 });
 
 registerRootComponent(() => createElement(App, { services }));

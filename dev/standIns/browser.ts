@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Device, KeyValueStore, Region } from '../../src/types/device';
 import { StudentError } from '../../src/utils/errors';
+import { CookieSignIn } from '../portal/CookieSignIn';
 import { BrowserPicker } from './BrowserPicker';
 import { browserFiles } from './files';
 
@@ -43,5 +44,6 @@ export function withBrowserStandIns(phone: Device): Device {
     files: browserFiles,
     hapticTap: () => undefined,
     picker: { Component: BrowserPicker, isDialog: false },
+    PortalSignIn: CookieSignIn,
   };
 }

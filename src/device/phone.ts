@@ -6,6 +6,7 @@ import { files } from './files';
 import { keystore } from './keystore';
 import { createLifecycle } from './lifecycle';
 import { createPicker } from './picker';
+import { PortalWebView } from './PortalWebView';
 import { readRegion } from './region';
 import { openSqlite } from './sqlite';
 
@@ -22,5 +23,6 @@ export function createPhone(): Device {
     files,
     hapticTap: () => void selectionAsync(),
     picker: createPicker(),
+    PortalSignIn: PortalWebView,
   };
 }

@@ -1,8 +1,13 @@
+import type { PortalSource } from '../api/portalSource';
 import type { SyncApi } from '../api/syncApi';
 import { scrubFile } from '../db/wipe';
 import type { Device, Unsubscribe } from '../types/device';
+import { createCalendars } from './calendars';
+import type { Calendars } from './calendars';
 import { createCore } from './core';
 import type { Core, Feature } from './core';
+import { createPortal } from './portal';
+import type { PortalService } from './portal';
 import { createSync } from './sync';
 import type { Sync } from './sync';
 
@@ -10,10 +15,13 @@ import type { Sync } from './sync';
 export interface Platform {
   device: Device;
   syncApi: SyncApi;
+  portalSource: PortalSource;
 }
 
 export interface Services extends Core {
   sync: Sync;
+  portal: PortalService;
+  calendars: Calendars;
   /** Starts the background work of every feature. */
   start: () => Unsubscribe;
   deleteAllData: () => Promise<void>;
@@ -23,6 +31,8 @@ export function createServices(platform: Platform): Services {
   const core = createCore(platform.device);
   const features = {
     sync: createSync(core, platform.syncApi),
+    portal: createPortal(core, platform.portalSource),
+    calendars: createCalendars(core),
   };
   const everyFeature = Object.values<Feature>(features);
 

@@ -1,4 +1,6 @@
+import type { ComponentType } from 'react';
 import type { Picker } from './picker';
+import type { PortalSignInProps } from './portal';
 
 export type Unsubscribe = () => void;
 
@@ -67,4 +69,6 @@ export interface Device {
   files: Files;
   hapticTap: () => void;
   picker: Picker;
+  /** The portal's own login page. */
+  PortalSignIn: ComponentType<PortalSignInProps>;
 }

@@ -62,6 +62,7 @@ export function testDevice(localTime = '2027-01-12T10:30') {
     },
     hapticTap: () => {},
     picker: { Component: () => null, isDialog: true },
+    PortalSignIn: () => null,
   } satisfies Device;
 
   return Object.assign(device, {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { RADIUS } from '../../constants/theme';
+import { RADIUS, TOUCH_TARGET } from '../../constants/theme';
 import { makeStyles } from '../../hooks/theme';
 import { Stack } from './Layout';
 import { Text } from './Text';
@@ -54,5 +54,7 @@ export const useControlStyles = makeStyles((palette) => ({
   focused: { borderColor: palette.primary, outlineWidth: 0, outlineStyle: 'solid' },
   invalid: { borderColor: palette.red },
   input: { fontSize: 16, color: palette.text },
+  beforeTrailing: { paddingRight: TOUCH_TARGET },
+  trailing: { position: 'absolute', top: 0, right: 2, bottom: 0, justifyContent: 'center' },
   picker: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 4 },
 }));
