@@ -47,6 +47,13 @@ export function WelcomeScreen(): ReactNode {
             onPress={() => navigation.navigate('FirstSemester')}
           />
           <Row
+            icon="school-outline"
+            tone="secondary"
+            title="Connect portal"
+            detail="Import subjects, timetable and attendance from Moodle."
+            onPress={() => navigation.navigate('PortalConnect')}
+          />
+          <Row
             icon="cloud-download-outline"
             tone="amber"
             title="Restore"
