@@ -36,3 +36,7 @@ export function ungradedSubjects(
     return !groups.get(semesterId)?.some(({ title }) => keys.includes(titleKey(title)));
   });
 }
+
+export function hasGrades({ semesters, entries }: Transcript): boolean {
+  return entries.length > 0 || semesters.some(({ summary }) => summary);
+}

@@ -31,6 +31,10 @@ export function plus(a: Decimal, b: Decimal): Decimal {
   return { units: a.units + b.units * (a.scale / b.scale), scale: a.scale };
 }
 
+export function exactSum(values: readonly number[]): Decimal {
+  return values.map(decimalOf).reduce(plus, ZERO);
+}
+
 export function minus(a: Decimal, b: Decimal): Decimal {
   return plus(a, { units: -b.units, scale: b.scale });
 }

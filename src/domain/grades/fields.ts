@@ -15,7 +15,7 @@ export function numberField(
 export function creditsField(limit: number): z.ZodMiniType<number, string> {
   return numberField(
     (credits) => credits > 0 && credits <= limit,
-    `Credits must be a number above 0, up to ${limit}`,
+    `Credits must be a number above 0, up to ${limit}.`,
   );
 }
 
@@ -25,5 +25,5 @@ export function totalCreditsField(): z.ZodMiniType<number, string> {
 }
 
 export function averageField(top: number): z.ZodMiniType<number, string> {
-  return numberField((value) => value >= 0 && value <= top, `Enter a number from 0 to ${top}`);
+  return numberField((value) => value >= 0 && value <= top, `Enter a number from 0 to ${top}.`);
 }

@@ -1,7 +1,17 @@
 import * as z from 'zod/mini';
-import type { Settings } from '../../types/records';
+import type { GradeEntry, Settings, Subject } from '../../types/records';
 import { addSums, averageText, type Sums, sumsOf } from './average';
-import { decimalOf, isPositive, minus, plus, quotientText, times } from './decimal';
+import { ungradedSubjects } from './courses';
+import {
+  decimalOf,
+  exactSum,
+  isPositive,
+  minus,
+  numberOf,
+  plus,
+  quotientText,
+  times,
+} from './decimal';
 import { averageField, totalCreditsField } from './fields';
 import { type Scale, topPoints } from './scales';
 
@@ -17,6 +27,14 @@ export type GoalAnswer =
 
 export function goalSchema(scale: Scale): z.ZodMiniType<Goal, Record<keyof Goal, string>> {
   return z.object({ cgpa: averageField(topPoints(scale)), creditsToCome: totalCreditsField() });
+}
+
+/** The credits of the subjects that still await a grade. */
+export function ungradedCredits(
+  subjects: readonly Subject[],
+  entries: readonly GradeEntry[],
+): number {
+  return numberOf(exactSum(ungradedSubjects(subjects, entries).map(({ credits }) => credits ?? 0)));
 }
 
 /** The SGPA that the credits to come must average. It is rounded up, so that it is enough. */

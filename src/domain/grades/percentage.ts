@@ -10,11 +10,11 @@ export function formulaSchema(): z.ZodMiniType<Formula, Record<keyof Formula, st
   return z.object({
     multiplier: numberField(
       (value) => value > 0 && value <= 100,
-      'Enter a number above 0, up to 100',
+      'Enter a number above 0, up to 100.',
     ),
     offset: z.pipe(
       z.string().check(z.overwrite((text) => text.trim() || '0')),
-      numberField((value) => Math.abs(value) <= 100, 'Enter a number from -100 to 100'),
+      numberField((value) => Math.abs(value) <= 100, 'Enter a number from -100 to 100.'),
     ),
   });
 }

@@ -1,25 +1,37 @@
 import type { Change, GradeEntry, GradeLetter, Semester } from '../../types/records';
 import type { Transcript } from '../../types/transcript';
-import { groupBy } from '../../utils/collections';
-import { put } from '../records/changes';
-import type { FigureFormat } from './average';
-import { decimalOf, quotientText, times } from './decimal';
-import { findLetter, gradeChoices, isLeftOut, outcomeOf, type Scale, topPoints } from './scales';
+import { patch } from '../records/changes';
+import { span, suggestGrade, suggestSgpa } from './equivalents';
+import { averageField } from './fields';
+import type { Grading } from './grading';
+import { findLetter, gradeChoices, isLeftOut, outcomeOf, topPoints } from './scales';
+import type { Scale } from './scales';
 
-export type Grading = Scale & FigureFormat;
-
-/** A grade that some rows have, and what it most likely becomes. */
+/** A grade that some rows have, and what it becomes. */
 export interface GradeMove {
   key: string;
   from: GradeLetter;
+  to: GradeLetter;
   rowCount: number;
-  suggested: GradeLetter;
 }
 
-/** The student's answers: a new grade by `GradeMove.key`, and a summary's SGPA by semester id. */
-export interface Remapping {
-  grades: Readonly<Record<string, GradeLetter>>;
-  sgpas: Readonly<Record<string, number>>;
+/** The SGPA of a summary, and what it becomes: `text` as typed, and `to` if that is valid. */
+interface SummaryMove {
+  semester: Semester;
+  from: number;
+  text: string;
+  to?: number;
+  error?: string;
+}
+
+/** Where the student overrules a suggestion: a letter by move key, or an SGPA by semester id. */
+type Answers = Readonly<Record<string, string>>;
+
+interface RemapPreview {
+  /** Best first. */
+  grades: GradeMove[];
+  summaries: SummaryMove[];
+  after: Transcript;
 }
 
 function storedLetter(entry: GradeEntry, scale: Scale): GradeLetter {
@@ -36,55 +48,40 @@ function moveKey({ letter, points }: GradeLetter): string {
   return `${letter}:${points ?? ''}`;
 }
 
-/** A 4.33 scale is a 4-point one with a bonus grade, so scales compare by their whole part. */
-function span(scale: Scale): number {
-  return Math.max(1, Math.floor(topPoints(scale)));
+function gradeMoves(
+  { entries, settings }: Transcript,
+  to: Scale,
+  answers: Answers,
+): Map<string, GradeMove> {
+  const choices = gradeChoices(to);
+  const moves = new Map<string, GradeMove>();
+  for (const entry of entries) {
+    const from = storedLetter(entry, settings);
+    const key = moveKey(from);
+    const move = moves.get(key) ?? {
+      key,
+      from,
+      to: findLetter(choices, answers[key] ?? '') ?? suggestGrade(from, settings, to),
+      rowCount: 0,
+    };
+    moves.set(key, { ...move, rowCount: move.rowCount + 1 });
+  }
+  return moves;
 }
 
-/** The same letter or else the nearest, of the grades that pass or fail and count as it does. */
-function suggestGrade(grade: GradeLetter, from: Scale, to: Scale): GradeLetter {
-  const peers = gradeChoices(to).filter(
-    ({ points }) => (points === null) === (grade.points === null),
-  );
-  const alike = peers.filter(({ earnsCredit }) => earnsCredit === grade.earnsCredit);
-  const wanted = ((grade.points ?? 0) * span(to)) / span(from);
-  const distance = ({ points }: GradeLetter): number => Math.abs((points ?? 0) - wanted);
-  return (
-    findLetter(peers, grade.letter) ??
-    (alike.length > 0 ? alike : peers).reduce((a, b) => (distance(b) < distance(a) ? b : a))
-  );
-}
-
-/** The grades in use, best first. */
-export function gradeMoves({ entries, settings }: Transcript, to: Scale): GradeMove[] {
-  const groups = groupBy(
-    entries.map((entry) => storedLetter(entry, settings)),
-    moveKey,
-  );
-  return [...groups]
-    .flatMap(([key, [from, ...others]]) =>
-      from
-        ? { key, from, rowCount: others.length + 1, suggested: suggestGrade(from, settings, to) }
-        : [],
-    )
-    .sort((a, b) => (b.from.points ?? -1) - (a.from.points ?? -1));
-}
-
-/** A summary's SGPA in proportion on the new scale. */
-export function suggestSgpa(sgpa: number, from: Scale, to: Grading): number {
-  const scaled =
-    span(from) === span(to)
-      ? sgpa
-      : Number(
-          quotientText(times(decimalOf(sgpa), decimalOf(span(to))), decimalOf(span(from)), to),
-        );
-  return Math.min(scaled, topPoints(to));
-}
-
-/** Counts rows from another scale, as when one phone adds a grade while another changes scale. */
-export function countOffScale({ entries, settings }: Transcript): number {
-  const pointsOf = new Map(gradeChoices(settings).map(({ letter, points }) => [letter, points]));
-  return entries.filter((row) => row.countsInGpa && pointsOf.get(row.grade) !== row.points).length;
+function summaryMoves(
+  { semesters, settings }: Transcript,
+  to: Grading,
+  answers: Answers,
+): SummaryMove[] {
+  const rule = averageField(topPoints(to));
+  return semesters.flatMap((semester) => {
+    if (!semester.summary) return [];
+    const from = semester.summary.sgpa;
+    const text = answers[semester.id] ?? String(suggestSgpa(from, settings, to));
+    const { data, error } = rule.safeParse(text);
+    return { semester, from, text, to: data, error: error?.issues[0]?.message };
+  });
 }
 
 function withSgpa(semester: Semester, sgpa: number | undefined): Semester {
@@ -92,24 +89,46 @@ function withSgpa(semester: Semester, sgpa: number | undefined): Semester {
   return summary && sgpa !== undefined ? { ...semester, summary: { ...summary, sgpa } } : semester;
 }
 
-/** The transcript as it would read on the new scale. */
-export function remapped(transcript: Transcript, to: Grading, remapping: Remapping): Transcript {
+/** What a change of scale would do to the transcript. */
+export function previewRemap(
+  transcript: Transcript,
+  to: Grading,
+  answers: Answers = {},
+): RemapPreview {
   const { semesters, entries, settings } = transcript;
+  const moves = gradeMoves(transcript, to, answers);
+  const summaries = summaryMoves(transcript, to, answers);
+  const sgpas = new Map(summaries.map((move) => [move.semester, move.to]));
+  // A formula made for figures out of 10 would turn a 3.8 out of 4 into 38%.
+  const percentage = span(settings) === span(to) ? settings.percentage : null;
   return {
-    settings: { ...settings, ...to },
-    semesters: semesters.map((semester) => withSgpa(semester, remapping.sgpas[semester.id])),
-    entries: entries.map((entry) => {
-      const grade = remapping.grades[moveKey(storedLetter(entry, settings))];
-      return grade ? { ...entry, ...outcomeOf(grade, isLeftOut(entry, settings)) } : entry;
-    }),
+    grades: [...moves.values()].sort((a, b) => (b.from.points ?? -1) - (a.from.points ?? -1)),
+    summaries,
+    after: {
+      settings: { ...settings, ...to, percentage },
+      semesters: semesters.map((semester) => withSgpa(semester, sgpas.get(semester))),
+      entries: entries.map((entry) => {
+        const move = moves.get(moveKey(storedLetter(entry, settings)));
+        return move ? { ...entry, ...outcomeOf(move.to, isLeftOut(entry, settings)) } : entry;
+      }),
+    },
   };
 }
 
 /** Saves the very transcript that was previewed, scale and rows together. */
 export function planRemap({ settings, semesters, entries }: Transcript): Change[] {
+  const { scale, customLetters, decimals, rounding, percentage } = settings;
   return [
-    put('settings', settings),
-    ...semesters.filter(({ summary }) => summary).map((semester) => put('semester', semester)),
-    ...entries.map((entry) => put('gradeEntry', entry)),
+    patch('settings', settings.id, { scale, customLetters, decimals, rounding, percentage }),
+    ...semesters.map(({ id, summary }) => patch('semester', id, { summary })),
+    ...entries.map(({ id, grade, points, countsInGpa, earnsCredit }) =>
+      patch('gradeEntry', id, { grade, points, countsInGpa, earnsCredit }),
+    ),
   ];
+}
+
+/** Counts rows from another scale, as when one phone adds a grade while another changes scale. */
+export function countOffScale({ entries, settings }: Transcript): number {
+  const pointsOf = new Map(gradeChoices(settings).map(({ letter, points }) => [letter, points]));
+  return entries.filter((row) => row.countsInGpa && pointsOf.get(row.grade) !== row.points).length;
 }

@@ -3,7 +3,7 @@ import type { Transcript } from '../../types/transcript';
 import { groupBy } from '../../utils/collections';
 import { addSums, NO_SUMS, averageText, subtractSums, type Sums, sumsOf } from './average';
 import { rowsBySemester, type SemesterRows } from './courses';
-import { type Decimal, decimalOf, minus, numberOf, plus, ZERO } from './decimal';
+import { type Decimal, exactSum, minus, numberOf, plus, ZERO } from './decimal';
 import { type SupersededAttempt, supersededAttempts } from './retakes';
 import { type Summary, summaryInUse } from './summary';
 
@@ -39,10 +39,7 @@ const UNTIL_ASKED: RetakeRule = { counts: 'all', changesOldSgpa: false };
 function totalsOf(entries: readonly GradeEntry[]): Totals {
   return {
     counted: sumsOf(entries.filter(({ countsInGpa }) => countsInGpa)),
-    earned: entries.reduce(
-      (sum, row) => (row.earnsCredit ? plus(sum, decimalOf(row.credits)) : sum),
-      ZERO,
-    ),
+    earned: exactSum(entries.map(({ earnsCredit, credits }) => (earnsCredit ? credits : 0))),
   };
 }
 

@@ -15,8 +15,9 @@ export function earlierAttempts(
   id?: string,
 ): Attempt[] {
   const semesters = rowsBySemester(transcript);
-  const attempts = semesters
-    .slice(0, semesters.findIndex(({ semester }) => semester.id === semesterId) + 1)
+  const position = semesters.findIndex(({ semester }) => semester.id === semesterId);
+  // A semester that is yet to be saved follows all the others.
+  const attempts = (position < 0 ? semesters : semesters.slice(0, position + 1))
     .flatMap(({ semester, entries }) => entries.map((entry) => ({ entry, semester })))
     .reverse();
   const own = attempts.findIndex(({ entry }) => entry.id === id && entry.semesterId === semesterId);

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import type { GradeEntry, GradeLetter } from '../../types/records';
 import { creditsField } from './fields';
-import { findLetter, gradeChoices, outcomeOf, type Scale } from './scales';
+import { findLetter, gradeChoices, isLeftOut, outcomeOf, type Scale } from './scales';
 
 const MAX_TITLE_LENGTH = 120;
 const MAX_ROW_CREDITS = 120;
@@ -27,8 +27,8 @@ export function gradeRowSchema(scale: Scale): z.ZodMiniType<CheckedGrade, GradeD
       .string()
       .check(
         z.trim(),
-        z.minLength(1, 'Enter the name of the course'),
-        z.maxLength(MAX_TITLE_LENGTH, `Use at most ${MAX_TITLE_LENGTH} characters`),
+        z.minLength(1, 'Enter the name of the course.'),
+        z.maxLength(MAX_TITLE_LENGTH, `Use at most ${MAX_TITLE_LENGTH} characters.`),
       ),
     credits: creditsField(MAX_ROW_CREDITS),
     grade: z.pipe(
@@ -36,15 +36,40 @@ export function gradeRowSchema(scale: Scale): z.ZodMiniType<CheckedGrade, GradeD
         z.string(),
         z.transform((text) => findLetter(choices, text)),
       ),
-      z.custom<GradeLetter>((grade) => grade !== undefined, 'Choose a grade'),
+      z.custom<GradeLetter>((grade) => grade !== undefined, 'Choose a grade.'),
     ),
   });
+}
+
+/** What a row can say besides its course and grade. */
+export interface RowOptions {
+  leftOut: boolean;
+  retakeOf: string | null;
+}
+
+export type RowDraft = GradeDraft & RowOptions;
+export type CheckedRow = CheckedGrade & RowOptions;
+
+export function rowSchema(scale: Scale): z.ZodMiniType<CheckedRow, RowDraft> {
+  const options = z.object({ leftOut: z.boolean(), retakeOf: z.nullable(z.string()) });
+  return z.intersection(gradeRowSchema(scale), options);
+}
+
+export function newRowDraft(
+  known: { title?: string; credits?: number | null; grade?: string } = {},
+): RowDraft {
+  const { title = '', credits, grade = '' } = known;
+  return { title, credits: String(credits ?? ''), grade, leftOut: false, retakeOf: null };
+}
+
+export function rowDraftOf(entry: GradeEntry, scale: Scale): RowDraft {
+  return { ...newRowDraft(entry), leftOut: isLeftOut(entry, scale), retakeOf: entry.retakeOf };
 }
 
 type Placement = Pick<GradeEntry, 'id' | 'semesterId' | 'order'>;
 
 export function buildGradeEntry(
-  row: CheckedGrade & { leftOut?: boolean; retakeOf?: string | null },
+  row: CheckedGrade & Partial<RowOptions>,
   { id, semesterId, order }: Placement,
 ): GradeEntry {
   const { title, credits, grade, leftOut, retakeOf = null } = row;

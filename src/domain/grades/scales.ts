@@ -11,7 +11,7 @@ const OUTSIDE_GPA: GradeLetter[] = [
   { letter: 'Audit', points: null, earnsCredit: false },
 ];
 
-export function scaleName({ scale }: Scale): string {
+export function scaleName({ scale }: Pick<Scale, 'scale'>): string {
   return scale === 'custom' ? 'Your own scale' : PRESETS[scale].name;
 }
 

@@ -1,3 +1,5 @@
+import type { Subject } from '../records';
+
 export type GradeRoutes = {
   SemesterGrades: { semesterId: string };
   GradeEditor: {
@@ -5,5 +7,10 @@ export type GradeRoutes = {
     entryId?: string;
     prefill?: { title?: string; credits?: number; grade?: string };
   };
-  GradingScale: undefined;
+  SubjectGrades: { semesterId: string; subjects: Pick<Subject, 'name' | 'credits'>[] };
+  SemesterSummary: { semesterId: string };
+  GradeGoal: undefined;
+  GradeTrial: undefined;
+  GradingScale: { remapOnly: boolean } | undefined;
+  PercentageFormula: undefined;
 };

@@ -1,10 +1,6 @@
-import {
-  countOffScale,
-  gradeMoves,
-  type Grading,
-  remapped,
-  suggestSgpa,
-} from '../../../src/domain/grades/remap';
+import type { Grading } from '../../../src/domain/grades/grading';
+import { suggestSgpa } from '../../../src/domain/grades/equivalents';
+import { countOffScale, previewRemap } from '../../../src/domain/grades/remap';
 import { resultsOf } from '../../../src/domain/grades/results';
 import { DEFAULT_SETTINGS } from '../../../src/domain/records/defaults';
 import type { Transcript } from '../../../src/types/transcript';
@@ -13,16 +9,12 @@ import { ownScale, transcriptOf } from './transcripts';
 const grading = (fields: Partial<Grading>): Grading => ({ ...DEFAULT_SETTINGS, ...fields });
 const FOUR = grading({ scale: '4' });
 
-const suggestions = (transcript: Transcript, to: Grading) =>
-  gradeMoves(transcript, to)
-    .map(({ from, suggested }) => `${from.letter}>${suggested.letter}`)
+const suggestions = (transcript: Transcript, scale: Grading) =>
+  previewRemap(transcript, scale)
+    .grades.map(({ from, to }) => `${from.letter}>${to.letter}`)
     .join(' ');
 
-function asSuggested(transcript: Transcript, to: Grading, sgpas = {}) {
-  const moves = gradeMoves(transcript, to);
-  const grades = Object.fromEntries(moves.map(({ key, suggested }) => [key, suggested]));
-  return remapped(transcript, to, { grades, sgpas });
-}
+const asSuggested = (transcript: Transcript, to: Grading) => previewRemap(transcript, to).after;
 
 test('suggests the same letter, or else the nearest that also passes or fails', () => {
   const transcript = transcriptOf(['3 F, 3 O, 3 A, 3 A, 3 P, 2 Pass, 1 Audit']);
@@ -43,9 +35,7 @@ test('a P outside the GPA does not become the P that is worth 4', () => {
 
 test('rows and summaries move together', () => {
   const transcript = transcriptOf([{ summary: { sgpa: 7.5, credits: 4 } }, '4 O, 2 Pass']);
-  const after = asSuggested(transcript, FOUR, {
-    sem1: suggestSgpa(7.5, transcript.settings, FOUR),
-  });
+  const after = asSuggested(transcript, FOUR);
   expect(resultsOf(after)).toMatchObject({ cgpa: '3.50', creditsEarned: 10 });
   expect(resultsOf(transcript).cgpa).toBe('8.75');
 });
@@ -71,4 +61,24 @@ test('rows that sync brought from another scale are found, and re-mapping mends 
   };
   expect(countOffScale(mixed)).toBe(1);
   expect(countOffScale(asSuggested(mixed, FOUR))).toBe(0);
+});
+
+test('the percentage formula goes only when figures are out of another number', () => {
+  const percentage = { multiplier: 9.5, offset: 0 };
+  const transcript = transcriptOf(['4 A'], { percentage });
+  expect(asSuggested(transcript, grading({ scale: '10-sab' })).settings.percentage).toBe(
+    percentage,
+  );
+  expect(asSuggested(transcript, FOUR).settings.percentage).toBeNull();
+});
+
+test('the student’s answers overrule the suggestions, within the new scale', () => {
+  const transcript = transcriptOf([{ summary: { sgpa: 7.5, credits: 8 } }, '4 A, 4 A']);
+  const [move] = previewRemap(transcript, FOUR).grades;
+  expect(move?.rowCount).toBe(2);
+  const { after } = previewRemap(transcript, FOUR, { [move!.key]: 'B+', sem1: '3,1' });
+  expect(resultsOf(after).cgpa).toBe('3.20');
+  expect(previewRemap(transcript, FOUR, { sem1: '7.5' }).summaries).toMatchObject([
+    { error: 'Enter a number from 0 to 4.' },
+  ]);
 });

@@ -73,7 +73,7 @@ describe('a semester given as SGPA and credits', () => {
   test('cannot pass the top of the scale', () => {
     const { error } = summarySchema(DEFAULT_SETTINGS).safeParse({ sgpa: '10,5', credits: '20' });
     expect(error?.issues).toMatchObject([
-      { path: ['sgpa'], message: 'Enter a number from 0 to 10' },
+      { path: ['sgpa'], message: 'Enter a number from 0 to 10.' },
     ]);
   });
 });

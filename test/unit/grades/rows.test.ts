@@ -1,5 +1,5 @@
 import { ungradedSubjects } from '../../../src/domain/grades/courses';
-import { customLettersSchema } from '../../../src/domain/grades/customScale';
+import { gradingSchema } from '../../../src/domain/grades/grading';
 import { PRESET_IDS } from '../../../src/domain/grades/presets';
 import { gradeRowSchema } from '../../../src/domain/grades/rows';
 import { gradeChoices } from '../../../src/domain/grades/scales';
@@ -29,15 +29,15 @@ describe('a grade row', () => {
     'refuses "%s" credits, with the reason',
     (credits) => {
       expect(check({ credits }).error?.issues).toMatchObject([
-        { path: ['credits'], message: 'Credits must be a number above 0, up to 120' },
+        { path: ['credits'], message: 'Credits must be a number above 0, up to 120.' },
       ]);
     },
   );
 
   test('needs a title and a grade of the scale', () => {
     expect(check({ title: ' ', grade: 'A-' }).error?.issues).toMatchObject([
-      { message: 'Enter the name of the course' },
-      { message: 'Choose a grade' },
+      { message: 'Enter the name of the course.' },
+      { message: 'Choose a grade.' },
     ]);
   });
 
@@ -62,14 +62,15 @@ test.each([
 
 // prettier-ignore
 test.each([
-  [[['A', '4'], [' a', '3']], [1, 'letter'], 'Already in the scale'],
-  [[['A', '4'], ['', '3']], [1, 'letter'], 'Enter a grade'],
-  [[['A', '4'], ['B', 'three']], [1, 'points'], 'Enter 0 to 100'],
-  [[['A', '4'], ['B', '-1']], [1, 'points'], 'Enter 0 to 100'],
-  [[['F', '0'], ['W', '']], [], 'Give at least one grade points above 0'],
+  [[['A', '4'], [' a', '3']], [1, 'letter'], 'Already in the scale.'],
+  [[['A', '4'], ['', '3']], [1, 'letter'], 'Enter a grade.'],
+  [[['A', '4'], ['B', 'three']], [1, 'points'], 'Enter 0 to 100.'],
+  [[['A', '4'], ['B', '-1']], [1, 'points'], 'Enter 0 to 100.'],
+  [[['F', '0'], ['W', '']], [], 'Give at least one grade points above 0.'],
 ])('an own scale of %j is refused', (lines, path, message) => {
-  const drafts = lines.map(([letter, points]) => ({ letter, points, earnsCredit: true }));
-  expect(customLettersSchema().safeParse(drafts).error?.issues).toMatchObject([{ path, message }]);
+  const customLetters = lines.map(([letter, points]) => ({ letter, points, earnsCredit: true }));
+  const draft = { ...DEFAULT_SETTINGS, scale: 'custom', customLetters };
+  expect(gradingSchema(DEFAULT_SETTINGS).safeParse(draft).error?.issues).toMatchObject([{ path, message }]);
 });
 
 test('a subject is graded once a row of its semester has its name or code', () => {

@@ -1,4 +1,4 @@
-import { customLettersSchema } from '../../../src/domain/grades/customScale';
+import { gradingSchema } from '../../../src/domain/grades/grading';
 import { buildGradeEntry, gradeRowSchema } from '../../../src/domain/grades/rows';
 import { DEFAULT_SETTINGS } from '../../../src/domain/records/defaults';
 import type { Semester, Settings } from '../../../src/types/records';
@@ -9,11 +9,15 @@ export const SEEDED = { seed: 7, numRuns: 200 };
 
 /** A student's own scale from "A=4 B=3 W=", through the editor's rules. */
 export function ownScale(table: string) {
-  const drafts = table.split(' ').map((pair) => {
+  const customLetters = table.split(' ').map((pair) => {
     const [letter, points] = pair.split('=');
     return { letter, points, earnsCredit: Number(points) > 0 };
   });
-  return { scale: 'custom' as const, customLetters: customLettersSchema().parse(drafts) };
+  return gradingSchema(DEFAULT_SETTINGS).parse({
+    ...DEFAULT_SETTINGS,
+    scale: 'custom',
+    customLetters,
+  });
 }
 
 type Term = string | { rows?: string; summary: Semester['summary'] };
