@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { TabScreen } from '../../components/TabScreen';
 import { DataSection } from './components/DataSection';
+import { GradesSection } from './components/GradesSection';
 import { PortalSection } from './components/PortalSection';
 import { PreferencesSection } from './components/PreferencesSection';
 import { StudySection } from './components/StudySection';
@@ -9,6 +10,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <TabScreen title="Settings" subtitle="Your rules and your data">
       <StudySection />
+      <GradesSection />
       <PreferencesSection />
       <PortalSection />
       <DataSection />
