@@ -11,6 +11,8 @@ const savedCalendarSchema = z.object({
   /** The zone that it was first read in, so that a refresh on a trip abroad moves no class. */
   zone: z.string(),
   importedAt: z.iso.datetime(),
+  /** How many of its classes the semester's dates kept out. */
+  outsideDates: z.int(),
   memory: importMemorySchema,
 });
 

@@ -81,7 +81,7 @@ function slotsOf({ ref, classes }: NamedSubject): ImportedSlot[] {
 /** Leeway's own export gives its slots as they were, unless its events were edited since. */
 function classmatesOffer(contents: CalendarContents, scope: Scope): CalendarOffer | null {
   const shared = parseShared(contents.extras);
-  if (!shared) return null;
+  if (!shared || contents.classes.length === 0) return null;
   const asExported = readCalendar(
     writeShared(shared, { zone: scope.zone, now: new Date(0) }),
     scope,

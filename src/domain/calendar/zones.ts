@@ -1,3 +1,5 @@
+import { dayNumber } from '@leeway/protocol/dates';
+import type { DateRange } from '@leeway/protocol/dates';
 import { findIanaAliases } from 'windows-iana';
 
 /** A reading of some clock, in minutes since that clock read 1 January 1970, 00:00. */
@@ -53,6 +55,12 @@ export function knownOffsetsOf(zone: string): Offsets {
   const offsets = offsetsOf(zone);
   if (!offsets) throw new RangeError(`Unknown time zone: ${zone}`);
   return offsets;
+}
+
+export function clocksDiffer(zone: string, other: string, { from, until }: DateRange): boolean {
+  const [a, b] = [offsetsOf(zone), offsetsOf(other)];
+  const moments = [from, until].map((date) => dayNumber(date) * DAY);
+  return a !== null && b !== null && moments.some((utc) => a(utc) !== b(utc));
 }
 
 /** As in RFC 5545, a time that a clock change repeats or skips takes the offset from before it. */

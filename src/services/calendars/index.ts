@@ -1,9 +1,8 @@
 import { downloadCalendar } from '../../api/calendarFeed';
 import type { CalendarFeed } from '../../api/calendarFeed';
-import { writeCalendar } from '../../domain/calendar/write';
 import type { SavedCalendar } from '../../kv/calendars';
 import type { CalendarDraft } from '../../types/calendar';
-import type { Timetable } from '../../types/timetable';
+import type { Semester } from '../../types/records';
 import { messageFor } from '../../utils/errors';
 import { createSerialQueue } from '../../utils/serialQueue';
 import type { Core, Feature } from '../core';
@@ -12,6 +11,7 @@ import type { ImportOutcome, ImportRequest } from '../imports';
 import { createDrafts } from './drafts';
 import type { Drafts } from './drafts';
 import { isDueForRefresh, refreshRequest } from './refresh';
+import { shareCalendar } from './share';
 import { createShelf } from './shelf';
 import type { Shelf } from './shelf';
 
@@ -21,7 +21,7 @@ export interface Calendars extends Feature, Drafts {
   /** Null if it failed, and `state` then says why. */
   refresh: (sourceId: string) => Promise<ImportOutcome | null>;
   remove: (sourceId: string, options: { withClasses: boolean }) => Promise<void>;
-  share: (timetable: Timetable) => Promise<void>;
+  share: (semester: Semester) => Promise<void>;
 }
 
 export function createCalendars(core: Core, feed: CalendarFeed = downloadCalendar): Calendars {
@@ -38,7 +38,18 @@ export function createCalendars(core: Core, feed: CalendarFeed = downloadCalenda
     const outcome = await saveImport(core, request);
     const isLinked = link !== null || shelf.find(sourceId)?.isLinked === true;
     const importedAt = device.clock.now().toISOString();
-    await shelf.keep({ sourceId, name, zone, isLinked, importedAt, memory: outcome.memory }, link);
+    await shelf.keep(
+      {
+        sourceId,
+        name,
+        zone,
+        isLinked,
+        importedAt,
+        memory: outcome.memory,
+        outsideDates: outcome.summary.outsideDates,
+      },
+      link,
+    );
     return outcome;
   }
 
@@ -75,12 +86,7 @@ export function createCalendars(core: Core, feed: CalendarFeed = downloadCalenda
         if (withClasses) await removeImported(core, { source: 'calendar', sourceId });
         await shelf.drop(sourceId);
       }),
-    share: (timetable) =>
-      device.files.shareText({
-        name: 'leeway-timetable.ics',
-        mimeType: 'text/calendar',
-        text: writeCalendar(timetable, { zone: device.region().timeZone, now: device.clock.now() }),
-      }),
+    share: (semester) => shareCalendar(core, semester),
     start() {
       void Promise.allSettled([inTurn(shelf.load)]).then(refreshThoseDue);
       const stops = [

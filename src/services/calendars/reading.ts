@@ -4,13 +4,15 @@ import type { CalendarOffer } from '../../domain/calendar/offer';
 import { readingCalendar } from '../../domain/calendar/read';
 import { parseShared } from '../../domain/calendar/shared';
 import { stretchOverTerms } from '../../domain/calendar/terms';
+import { clocksDiffer } from '../../domain/calendar/zones';
 import { finishInSlices } from '../../utils/work';
 
 export interface CalendarReading {
-  /** Null when the calendar has no class in or around the semester. */
-  offer: CalendarOffer | null;
+  offer: CalendarOffer;
   terms: DateRange[];
-  homeZone: string | null;
+  zone: string;
+  /** The calendar's own zone, if its clocks differ from those that it was read by. */
+  otherZone: string | null;
 }
 
 /** Reads what a calendar holds for a semester, without holding up the screen. */
@@ -21,11 +23,12 @@ export async function readForSemester(
 ): Promise<CalendarReading> {
   const rangeFor = (terms: DateRange[]): DateRange => stretchOverTerms(semester, terms);
   const contents = await finishInSlices(readingCalendar(text, zone, rangeFor), onProgress);
-  const { classes, terms, homeZone, extras } = contents;
+  const { terms, homeZone, extras } = contents;
   const shared = parseShared(extras);
   return {
-    offer: classes.length > 0 ? offerOf(contents, { ...rangeFor(terms), zone }) : null,
+    offer: offerOf(contents, { ...rangeFor(terms), zone }),
     terms: shared ? [{ from: shared.from, until: shared.until }] : terms,
-    homeZone,
+    zone,
+    otherZone: homeZone && clocksDiffer(homeZone, zone, semester) ? homeZone : null,
   };
 }

@@ -39,7 +39,7 @@ export async function refreshRequest(
     throw new StudentError('Its semester was deleted. Choose Review to import it into another.');
 
   const { offer } = await readForSemester(text, { ...semesterRange(semester), zone });
-  if (!offer)
+  if (offer.slots.length === 0)
     throw new StudentError(`It lists no classes for ${semester.name} now, so nothing changed.`);
 
   const timetable = await core.ledger.read((db) => selectTimetable(db, semester));

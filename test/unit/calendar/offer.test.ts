@@ -66,8 +66,8 @@ test.each([
     ['Optics: lecture lecture'],
   ],
   [
-    ['PH-210_A:Lecture', 'PH-210_A:Newton', 'PH-220_A:PC Lab'],
-    ['PH-210: lecture lecture', 'PH-220: lab'],
+    ['PH-210_A:Lecture', 'PH-210_A:Newton', 'PH-210_A:Curie', 'PH-220_A:PC Lab'],
+    ['PH-210: lecture lecture lecture', 'PH-220: lab'],
   ],
   [
     ['BSC2027A Optics', 'BSC2027A Logic'],
