@@ -4,11 +4,7 @@ import type { Moment } from '../../types/timetable';
 import type { ScheduledClass } from './classes';
 import type { TimeSpan } from './ranges';
 
-export interface Highlight {
-  phase: 'current' | 'upcoming';
-  /** Until it ends if it is current, and until it starts if it is upcoming. */
-  minutes: number;
-}
+export type Highlight = 'current' | 'upcoming';
 
 export function hasStarted(
   { date, start }: Pick<ScheduledClass, 'date' | 'start'>,
@@ -17,21 +13,26 @@ export function hasStarted(
   return date < now.date || (date === now.date && start <= now.time);
 }
 
-/** Of one day's classes in time order: those under way, the next, and any within the lead time. */
-export function highlightsOf<T extends TimeSpan>(
-  classes: readonly T[],
+/** Until the class starts or, once it has, until it ends. */
+export function minutesToGo({ start, end }: TimeSpan, time: LocalTime): number {
+  return minutesOfDay(start <= time ? end : start) - minutesOfDay(time);
+}
+
+/**
+ * Of one day's classes in time order, by key: those under way are current, and the next and any
+ * within the lead time are upcoming.
+ */
+export function highlightsOf(
+  classes: readonly Pick<ScheduledClass, 'key' | 'start' | 'end'>[],
   time: LocalTime,
   leadMinutes: number,
-): Map<T, Highlight> {
-  const minutesTo = (later: LocalTime): number => minutesOfDay(later) - minutesOfDay(time);
+): Map<string, Highlight> {
   const nextStart = classes.find(({ start }) => start > time)?.start;
-
-  const highlights = new Map<T, Highlight>();
+  const highlights = new Map<string, Highlight>();
   for (const each of classes.filter(({ end }) => end > time)) {
-    if (each.start <= time) {
-      highlights.set(each, { phase: 'current', minutes: minutesTo(each.end) });
-    } else if (each.start === nextStart || minutesTo(each.start) <= leadMinutes) {
-      highlights.set(each, { phase: 'upcoming', minutes: minutesTo(each.start) });
+    if (each.start <= time) highlights.set(each.key, 'current');
+    else if (each.start === nextStart || minutesToGo(each, time) <= leadMinutes) {
+      highlights.set(each.key, 'upcoming');
     }
   }
   return highlights;

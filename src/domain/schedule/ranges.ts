@@ -1,4 +1,4 @@
-import { addDays, weekdayOf } from '@leeway/protocol/dates';
+import { addDays, dayNumber, mondayOf, weekdayOf } from '@leeway/protocol/dates';
 import type { DateRange, LocalDate, LocalTime, Weekday } from '@leeway/protocol/dates';
 import type { Semester } from '../../types/records';
 
@@ -28,4 +28,9 @@ export function sharedRange(a: DateRange, b: DateRange): DateRange {
 /** That weekday in the Monday-to-Sunday week of `date`. */
 export function inWeekOf(date: LocalDate, weekday: Weekday): LocalDate {
   return addDays(date, weekday - weekdayOf(date));
+}
+
+/** The semester's first week is 1, even if it starts on a Friday. */
+export function weekNumber({ startDate }: Semester, date: LocalDate): number {
+  return (dayNumber(mondayOf(date)) - dayNumber(mondayOf(startDate))) / 7 + 1;
 }

@@ -2,6 +2,7 @@ import { CLASS_KINDS } from '@leeway/protocol/classes';
 import type { LocalDate } from '@leeway/protocol/dates';
 import * as z from 'zod/mini';
 import type { Semester, Slot, SpecialDay } from '../../types/records';
+import { parseTypedNumber } from '../../utils/typedNumber';
 import { isWithin, semesterRange } from './ranges';
 
 export const MAX_UNITS = 10;
@@ -62,6 +63,25 @@ export const subjectRules = z.object({
   credits: z.nullable(numberFrom(0.5, 10, 'Enter credits from 0.5 to 10.')),
   targetPct: z.nullable(wholeNumberFrom(1, 100)),
 });
+
+function blankAsNull<T>(read: (text: string) => T): z.ZodMiniType<T | null, string> {
+  return z.pipe(
+    z.string(),
+    z.transform((text) => (text.trim() === '' ? null : read(text))),
+  );
+}
+
+/** The same rules, for what is typed into the subject editor. */
+export const subjectFormRules = z.pipe(
+  z.object({
+    name: z.string(),
+    code: blankAsNull(String),
+    color: z.string(),
+    credits: blankAsNull(parseTypedNumber),
+    targetPct: blankAsNull((text) => parseTypedNumber(text.replace('%', ''))),
+  }),
+  subjectRules,
+);
 
 export type SlotDetails = Pick<
   Slot,

@@ -32,10 +32,13 @@ export interface SlotForm extends SlotDetails {
   /** Used when it does not. */
   date: LocalDate;
   skipDates: LocalDate[];
+  /** Not offered to bring back, as the next import would drop them again. */
+  importedSkipDates: LocalDate[];
 }
 
-/** Keeps a class's length when its start is changed. */
+/** Keeps a class's length when its start is changed, and an end that was chosen first. */
 export function endAfter(start: LocalTime, before?: TimeSpan): LocalTime {
+  if (before?.start === '' && start < before.end) return before.end;
   const hasLength = before && before.start !== '' && before.start < before.end;
   const length = hasLength ? minutesOfDay(before.end) - minutesOfDay(before.start) : USUAL_MINUTES;
   return timeOfMinutes(minutesOfDay(start) + length);
@@ -69,6 +72,7 @@ export function blankSlotForm(
     from: null,
     until: null,
     skipDates: [],
+    importedSkipDates: [],
   };
 }
 
@@ -78,6 +82,7 @@ export function slotFormOf(slot: Slot, date: LocalDate): SlotForm {
   const repeats = !isOneOff(slot);
   return {
     ...{ subjectId, start, end, room, kind, units, everyWeeks, skipDates, repeats, date },
+    importedSkipDates: slot.importedSkipDates,
     newSubjectName: '',
     weekdays: [slot.weekday],
     from: repeats ? slot.from : null,
@@ -133,6 +138,7 @@ export function slotFormRules(
     weekdays: z.array(weekdaySchema),
     date: z.string(),
     skipDates: z.array(z.string()),
+    importedSkipDates: z.array(z.string()),
   });
   const someWeekday = choices.shape.weekdays.check(z.minLength(1, 'Choose at least one day.'));
 

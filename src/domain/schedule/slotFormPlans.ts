@@ -35,6 +35,12 @@ function detailsOf(
   };
 }
 
+/** The dates that the student can keep or drop, in order. */
+export function offeredDates(timetable: Timetable, form: SlotForm): LocalDate[] {
+  const rhythms = rhythmsOf({ ...form, skipDates: form.importedSkipDates }, timetable.semester);
+  return rhythms.flatMap(slotDatesIn(timetable)).sort();
+}
+
 /** False when holidays, dropped dates or the date range leave a chosen day with no class. */
 export function givesClasses(timetable: Timetable, form: SlotForm): boolean {
   const datesOf = slotDatesIn(timetable);

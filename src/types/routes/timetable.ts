@@ -14,14 +14,18 @@ export interface SlotPrefill {
 }
 
 export type TimetableRoutes = {
-  /** `date` is the class that was tapped. */
+  /** `date` is that of the class, or of the empty cell, that was tapped. */
   SlotEditor: { slotId?: string; date?: LocalDate; prefill?: SlotPrefill } | undefined;
   SubjectEditor:
     | { subjectId?: string; prefill?: { name?: string; code?: string; credits?: number } }
     | undefined;
   SpecialDays: undefined;
   SpecialDayEditor:
-    | { specialDayId?: string; prefill?: { from?: LocalDate; until?: LocalDate; label?: string } }
+    | {
+        specialDayId?: string;
+        prefill?: { from?: LocalDate; until?: LocalDate; label?: string };
+        isSwap?: boolean;
+      }
     | undefined;
   CatchUp: { subjectId?: string } | undefined;
 };
