@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { TabScreen } from '../../components/TabScreen';
+import { CalendarSection } from './components/CalendarSection';
 import { DataSection } from './components/DataSection';
 import { GradesSection } from './components/GradesSection';
 import { PortalSection } from './components/PortalSection';
@@ -13,6 +14,7 @@ export function SettingsScreen(): ReactNode {
       <GradesSection />
       <PreferencesSection />
       <PortalSection />
+      <CalendarSection />
       <DataSection />
     </TabScreen>
   );

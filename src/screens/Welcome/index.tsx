@@ -54,6 +54,13 @@ export function WelcomeScreen(): ReactNode {
             onPress={() => navigation.navigate('PortalConnect')}
           />
           <Row
+            icon="calendar-outline"
+            tone="green"
+            title="Import a calendar"
+            detail="From your timetable’s .ics file or link."
+            onPress={() => navigation.navigate('CalendarImport')}
+          />
+          <Row
             icon="cloud-download-outline"
             tone="amber"
             title="Restore"
