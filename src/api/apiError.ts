@@ -1,3 +1,4 @@
+import { ERROR_STATUS } from '@leeway/protocol/errors';
 import type { ErrorBody, ErrorCode } from '@leeway/protocol/errors';
 import { StudentError } from '../utils/errors';
 
@@ -29,10 +30,15 @@ export class ApiError extends StudentError {
   }
 }
 
+/** What the server would answer, where the phone can tell without asking. */
+export function refusedAs(code: ErrorCode, details?: Partial<Refusal>): ApiError {
+  return new ApiError({ status: ERROR_STATUS[code], code, ...details });
+}
+
 export function refusalOf(error: unknown): Refusal | null {
   return error instanceof ApiError ? error.refusal : null;
 }
 
-export function wasRefusedAs(error: unknown, code: ErrorCode): boolean {
-  return refusalOf(error)?.code === code;
+export function wasRefusedAs(error: unknown, ...codes: ErrorCode[]): boolean {
+  return codes.some((code) => code === refusalOf(error)?.code);
 }

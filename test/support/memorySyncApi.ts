@@ -1,9 +1,9 @@
-import { ERROR_STATUS, type ErrorCode } from '@leeway/protocol/errors';
+import type { ErrorCode } from '@leeway/protocol/errors';
 import { SYNC_LIMITS, syncBlobSchema } from '@leeway/protocol/sync';
 import type { StoredBlob, SyncBlob, WrappedKey } from '@leeway/protocol/sync';
 import { dequal } from 'dequal';
 import { randomUUID } from 'node:crypto';
-import { ApiError } from '../../src/api/apiError';
+import { ApiError, refusedAs } from '../../src/api/apiError';
 import type { SyncApi } from '../../src/api/syncApi';
 
 interface Account {
@@ -21,8 +21,6 @@ interface Account {
 export type Interference = (call: keyof SyncApi, deliver: () => Promise<unknown>) => unknown;
 
 export const noReply = () => new ApiError(null);
-export const refusal = (code: ErrorCode, details = {}) =>
-  new ApiError({ status: ERROR_STATUS[code], code, ...details });
 
 export function memorySyncServer({ pageRows = SYNC_LIMITS.pageRows as number } = {}) {
   const server = {
@@ -41,36 +39,38 @@ export function memorySyncServer({ pageRows = SYNC_LIMITS.pageRows as number } =
 
   function find(matches: (account: Account) => boolean, otherwise: ErrorCode) {
     const account = server.accounts.find(matches);
-    if (!account) throw refusal(otherwise);
+    if (!account) throw refusedAs(otherwise);
     return account;
   }
 
   function accountOf({ token }, password?: string) {
     const account = find(({ tokens }) => tokens.includes(token), 'signed_out');
-    if (password !== undefined && password !== account.password) throw refusal('wrong_password');
+    if (password !== undefined && password !== account.password) throw refusedAs('wrong_password');
     return account;
   }
 
-  function signIn({ userId, recoveryCode, tokens }: Account) {
+  function signIn({ userId, tokens }: Account) {
     const token = randomUUID();
     tokens.push(token);
-    return { userId, token, recoveryCode };
+    return { userId, token };
   }
 
   const handlers: SyncApi = {
     async register({ email, password }) {
-      if (server.accounts.some((account) => account.email === email)) throw refusal('email_taken');
+      if (server.accounts.some((account) => account.email === email))
+        throw refusedAs('email_taken');
       const ids = { userId: randomUUID(), recoveryCode: randomUUID() };
       const account = { ...ids, email, password, tokens: [], key: null, rows: [] };
       server.accounts.push(account);
-      return signIn(account);
+      return { ...signIn(account), recoveryCode: account.recoveryCode };
     },
     login: async ({ email, password }) =>
       signIn(find((it) => it.email === email && it.password === password, 'wrong_credentials')),
     async recover({ email, recoveryCode, newPassword }) {
       const matches = (it) => it.email === email && it.recoveryCode === recoveryCode;
       const reset = { password: newPassword, recoveryCode: randomUUID(), tokens: [] };
-      return signIn(Object.assign(find(matches, 'wrong_credentials'), reset));
+      const account = Object.assign(find(matches, 'wrong_credentials'), reset);
+      return { ...signIn(account), recoveryCode: account.recoveryCode };
     },
     async logout(caller) {
       const account = accountOf(caller);
@@ -87,13 +87,13 @@ export function memorySyncServer({ pageRows = SYNC_LIMITS.pageRows as number } =
       const account = accountOf(caller);
       const held = account.key;
       const isNewer = !held || (held.keyId === key.keyId && key.version > held.version);
-      if (!isNewer && !dequal(held, key)) throw refusal('stale_key');
+      if (!isNewer && !dequal(held, key)) throw refusedAs('stale_key');
       account.key = key;
     },
     async push(blobs, caller) {
       const { rows, userId } = accountOf(caller);
       const indexes = blobs.flatMap((blob, index) => (server.rejects(blob) ? [index] : []));
-      if (indexes.length > 0) throw refusal('invalid_rows', { indexes });
+      if (indexes.length > 0) throw refusedAs('invalid_rows', { indexes });
       for (const blob of blobs) {
         const index = rows.findIndex(({ recordId }) => recordId === blob.recordId);
         if (index >= 0 && blob.updatedAt <= rows[index].updatedAt) continue;

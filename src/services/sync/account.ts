@@ -3,6 +3,7 @@ import type {
   Credentials,
   DeleteAccountRequest,
   RecoverRequest,
+  Registered,
   SignedIn,
 } from '@leeway/protocol/auth';
 import { sha256 } from '@noble/hashes/sha2.js';
@@ -12,11 +13,11 @@ import { whileSignedIn, type SyncContext } from './context';
 import type { Runner } from './runner';
 
 export interface AccountActions {
-  /** Gives the recovery code. */
-  register: (credentials: Credentials) => Promise<string>;
+  register: (credentials: Credentials) => Promise<void>;
   signIn: (credentials: Credentials) => Promise<void>;
-  /** Resets a forgotten password, and gives the next recovery code. */
-  recover: (request: RecoverRequest) => Promise<string>;
+  /** Resets a forgotten password with the recovery code. */
+  recover: (request: RecoverRequest) => Promise<void>;
+  dismissRecoveryCode: () => void;
   changePassword: (request: ChangePasswordRequest) => Promise<void>;
   /** Forgets the token and the key. The phone keeps its records and its queue. */
   signOut: () => Promise<void>;
@@ -31,32 +32,27 @@ function digest(secret: string): string {
 }
 
 export function accountActions(context: SyncContext, { interrupt }: Runner): AccountActions {
-  const { api, ledger, vault } = context;
+  const { api, ledger, status, vault } = context;
   let passwordDigest: string | undefined;
 
-  function enter<T extends SignedIn>(
+  function enter(
     { email, password }: Credentials,
-    call: () => Promise<T>,
-  ): Promise<T> {
+    call: () => Promise<SignedIn & Partial<Registered>>,
+  ): Promise<void> {
     return interrupt(async () => {
-      const signedIn = await call();
+      const { recoveryCode = null, ...signedIn } = await call();
       await vault.signIn(signedIn, email);
       passwordDigest = digest(password);
-      return signedIn;
+      status.setState({ recoveryCode });
     });
   }
 
   return {
-    async register(credentials) {
-      return (await enter(credentials, () => api.register(credentials))).recoveryCode;
-    },
-    async signIn(credentials) {
-      await enter(credentials, () => api.login(credentials));
-    },
-    async recover(request) {
-      const credentials = { email: request.email, password: request.newPassword };
-      return (await enter(credentials, () => api.recover(request))).recoveryCode;
-    },
+    register: (credentials) => enter(credentials, () => api.register(credentials)),
+    signIn: (credentials) => enter(credentials, () => api.login(credentials)),
+    recover: (request) =>
+      enter({ email: request.email, password: request.newPassword }, () => api.recover(request)),
+    dismissRecoveryCode: () => status.setState({ recoveryCode: null }),
 
     changePassword: (request) =>
       interrupt((signal) =>

@@ -1,10 +1,10 @@
+import { refusedAs } from '../../api/apiError';
 import { unlockedWith, whileSignedIn, type SignedInContext, type SyncContext } from './context';
 import { KEY_BYTES } from './encryption/aead';
 import { unwrapKey, wrapKey, type AccountKey, type Derivation } from './encryption/keyWrap';
 import { reconcileKey } from './engine';
 import { holdingsOf, restore, type MergeChoice } from './restore';
 import type { Runner } from './runner';
-import { StudentError } from '../../utils/errors';
 
 export type Progress = { step: 'key'; percent: number } | { step: 'records'; count: number };
 
@@ -88,7 +88,7 @@ export function passphraseActions(context: SyncContext, { interrupt }: Runner): 
     enterPassphrase: (request) =>
       withPassphrase(request, async (signedIn, derivation) => {
         const wrapped = await api.getKey(signedIn.caller);
-        if (!wrapped) throw new StudentError('This account has no passphrase yet.');
+        if (!wrapped) throw refusedAs('no_key');
         await turnOn(signedIn, await unwrapKey(wrapped, derivation), request);
       }),
 

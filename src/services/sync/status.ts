@@ -9,6 +9,8 @@ export type Backlog = Record<'pending' | 'failed' | SetAsideReason, number>;
 
 export interface SyncStatus extends Backlog {
   account: SyncAccount | null;
+  /** A new code, kept in memory until the student says that they have saved it. */
+  recoveryCode: string | null;
   isSyncing: boolean;
   /** Why the last try failed, in the student's words. */
   obstacle: string | null;
@@ -26,6 +28,7 @@ export function stageOf(account: SyncAccount | null): SyncStage {
 export function createSyncStatus(): StoreApi<SyncStatus> {
   return createStore<SyncStatus>(() => ({
     account: null,
+    recoveryCode: null,
     isSyncing: false,
     obstacle: null,
     pending: 0,

@@ -1,9 +1,8 @@
 import type { SignedIn } from '@leeway/protocol/auth';
-import { ERROR_STATUS } from '@leeway/protocol/errors';
 import { fromByteArray, toByteArray } from 'base64-js';
 import { dequal } from 'dequal';
 import type { StoreApi } from 'zustand/vanilla';
-import { ApiError } from '../../api/apiError';
+import { refusedAs } from '../../api/apiError';
 import { storedSyncAccount, type SyncAccount } from '../../kv/syncAccount';
 import { StudentError } from '../../utils/errors';
 import type { Core } from '../core';
@@ -63,7 +62,7 @@ export function createVault({ device, ledger }: Core, status: StoreApi<SyncStatu
     async readToken() {
       const held = await stored.token.read();
       if (held && held.userId === status.getState().account?.userId) return held;
-      throw new ApiError({ status: ERROR_STATUS.signed_out, code: 'signed_out' });
+      throw refusedAs('signed_out');
     },
 
     async readKey(userId) {

@@ -1,6 +1,7 @@
+import { refusedAs } from '../../../src/api/apiError';
 import { put } from '../../../src/domain/records/changes';
 import { clockOffset } from '../../../src/services/sync/download';
-import { memorySyncServer, noReply, refusal } from '../../support/memorySyncApi';
+import { memorySyncServer, noReply } from '../../support/memorySyncApi';
 import { aSemester, aSubject } from '../../support/records';
 import { holdTimers, phoneOn } from './phone';
 
@@ -86,7 +87,7 @@ describe('with sync on', () => {
 
   test.each([
     ['no reply', noReply()],
-    ['a 5xx', refusal('server_error')],
+    ['a 5xx', refusedAs('server_error')],
   ])('after %s it keeps the queue and retries with backoff', async (_, error) => {
     const tries = [];
     phone.line.interfere = () => {
@@ -110,7 +111,7 @@ describe('with sync on', () => {
   });
 
   test('nothing is sent until Retry-After has passed', async () => {
-    failWith(refusal('too_many_requests', { retryAfterMs: 2 * HOUR }));
+    failWith(refusedAs('too_many_requests', { retryAfterMs: 2 * HOUR }));
     await phone.sync.syncNow();
     phone.line.interfere = null;
     expect(await callsDuringUse()).toEqual([]);

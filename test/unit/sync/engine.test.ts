@@ -2,8 +2,8 @@ import { patch, put, remove } from '../../../src/domain/records/changes';
 import { SETTINGS_ID } from '../../../src/domain/records/ids';
 import { createRecordCipher } from '../../../src/services/sync/encryption/recordCipher';
 import { stageOf } from '../../../src/services/sync/status';
-import { ApiError } from '../../../src/api/apiError';
-import { memorySyncServer, noReply, refusal } from '../../support/memorySyncApi';
+import { ApiError, refusedAs } from '../../../src/api/apiError';
+import { memorySyncServer, noReply } from '../../support/memorySyncApi';
 import { aGradeEntry, aSemester, aSession, aSubject, putAll } from '../../support/records';
 import { CREDENTIALS, holdTimers, phoneOn } from './phone';
 
@@ -128,7 +128,7 @@ describe('refusals', () => {
   });
 
   test('a full account says so', async () => {
-    phone.line.push = () => Promise.reject(refusal('account_full'));
+    phone.line.push = () => Promise.reject(refusedAs('account_full'));
     await phone.sync.syncNow();
     const failure = 'Your cloud storage is full.';
     expect(await phone.sync.listFailed(10)).toMatchObject([{ failure }, { failure }]);

@@ -32,19 +32,19 @@ export function anyEdit(live: RecordSet, dice: Dice): Change[] {
   const defaultTargetPct = 1 + dice.below(100);
 
   const edits: [weight: number, needs: unknown, plan: () => Change[]][] = [
-    [1, true, () => [put('semester', aSemester({ id }))]],
-    [1, true, () => [patch('settings', live.settings[0].id, { defaultTargetPct })]],
-    [1, semesterId, () => makeCurrent(semesterId, live.semester)],
-    [1, semesterId, () => [patch('semester', semesterId, { name: id })]],
+    [3, true, () => [put('semester', aSemester({ id }))]],
+    [3, true, () => [patch('settings', live.settings[0].id, { defaultTargetPct })]],
+    [3, semesterId, () => makeCurrent(semesterId, live.semester)],
+    [3, semesterId, () => [patch('semester', semesterId, { name: id })]],
     [1, semesterId, () => [remove('semester', semesterId)]],
-    [1, semesterId, () => [put('gradeEntry', aGradeEntry({ id, semesterId }))]],
-    [2, semesterId, () => [put('subject', aSubject({ id, semesterId }))]],
-    [3, subjectId, () => [patch('subject', subjectId, { name: id })]],
-    [2, subjectId, () => [remove('subject', subjectId)]],
-    [2, subjectId, () => [put('slot', aSlot({ id, subjectId }))]],
+    [3, semesterId, () => [put('gradeEntry', aGradeEntry({ id, semesterId }))]],
+    [6, semesterId, () => [put('subject', aSubject({ id, semesterId }))]],
+    [9, subjectId, () => [patch('subject', subjectId, { name: id })]],
+    [3, subjectId, () => [remove('subject', subjectId)]],
+    [6, subjectId, () => [put('slot', aSlot({ id, subjectId }))]],
     [1, slotId, () => [remove('slot', slotId)]],
-    [8, slotId, () => mark(live, dice)],
-    [1, sessionId, () => [remove('session', sessionId)]],
+    [24, slotId, () => mark(live, dice)],
+    [3, sessionId, () => [remove('session', sessionId)]],
   ];
   return dice.pick(
     edits.flatMap(([weight, needs, plan]) => Array(needs ? weight : 0).fill(plan)),
