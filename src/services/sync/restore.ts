@@ -28,6 +28,7 @@ export async function restore(
   onCount: (records: number) => void,
 ): Promise<void> {
   const opened: OpenedRows = new Map();
+  onCount(0);
   let page = await fetchPage(context, null);
   // Should the epoch change between pages, the first sync notices and reads everything again.
   const { epoch } = page;
