@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GUTTER } from '../constants/theme';
+import { SyncBadge } from './Sync/SyncBadge';
 import { Inline, Stack } from './UI/Layout';
 import { ScreenBody } from './UI/ScreenBody';
 import type { ScreenBodyProps } from './UI/ScreenBody';
@@ -24,13 +25,16 @@ export function TabScreen({ title, subtitle, actions, chips, ...body }: Props): 
             <Text role="heading" variant="title">
               {title}
             </Text>
-            <Text variant="detail" color="grey">
-              {subtitle}
-            </Text>
+            <Inline wrap style={styles.tight}>
+              <Text variant="detail" color="grey">
+                {subtitle}
+              </Text>
+              <SyncBadge />
+            </Inline>
           </Stack>
           {actions}
         </Inline>
-        <Inline wrap style={styles.chips}>
+        <Inline wrap style={styles.tight}>
           {chips}
         </Inline>
       </Stack>
@@ -41,5 +45,5 @@ export function TabScreen({ title, subtitle, actions, chips, ...body }: Props): 
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: GUTTER, paddingTop: 14, paddingBottom: 2 },
-  chips: { rowGap: 0 },
+  tight: { rowGap: 0 },
 });

@@ -6,6 +6,7 @@ import { GradesSection } from './components/GradesSection';
 import { PortalSection } from './components/PortalSection';
 import { PreferencesSection } from './components/PreferencesSection';
 import { StudySection } from './components/StudySection';
+import { SyncSection } from './components/SyncSection';
 
 export function SettingsScreen(): ReactNode {
   return (
@@ -13,6 +14,7 @@ export function SettingsScreen(): ReactNode {
       <StudySection />
       <GradesSection />
       <PreferencesSection />
+      <SyncSection />
       <PortalSection />
       <CalendarSection />
       <DataSection />

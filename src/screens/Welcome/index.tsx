@@ -11,6 +11,7 @@ import { Text } from '../../components/UI/Text';
 import { useDialogs } from '../../state/dialog';
 
 const RESTORE_SOURCES = [
+  { value: 'SignIn', label: 'From cloud sync', detail: 'With your account and passphrase' },
   {
     value: 'RestoreBackup',
     label: 'From a backup file',
