@@ -1,0 +1,80 @@
+import type { Clause } from '../clauses/clause';
+import { takeDates, takeRanges } from '../clauses/days';
+import { forSubject, takeSubjects } from '../clauses/subjects';
+import { takeTimes } from '../clauses/times';
+import type { Proposal, Question } from '../proposals';
+import { QUESTION_OPENERS } from '../recognisers/facts';
+import type { FactType } from '../recognisers/facts';
+import { takeSemester } from './courses';
+import { takeKind } from './slot';
+
+interface Topic {
+  fits: (clause: Clause) => boolean;
+  /** What the question may hold besides what `read` takes. */
+  harmless: FactType[];
+  read: (clause: Clause) => Question[];
+}
+
+function readSkip(clause: Clause): Question[] {
+  const ranges = takeRanges(clause, 'ahead');
+  const which = { start: takeTimes(clause).start, kind: takeKind(clause) };
+  if (ranges?.length === 0) {
+    const upcoming = !which.start && !clause.has('all', 'campus', 'classes', 'off');
+    return [{ question: 'skip', date: clause.today, upcoming, ...which }];
+  }
+  return (ranges ?? []).map(({ from, until }) => ({ question: 'skip', date: from, until: until > from ? until : undefined, ...which }));
+}
+
+function readDay(clause: Clause): Question[] {
+  const isPast = clause.has('past') || clause.facts.some(({ word }) => word.startsWith('did'));
+  const dates = takeDates(clause, isPast ? 'back' : 'ahead');
+  return (dates?.length === 0 ? [{ date: clause.today }] : (dates ?? [])).map(({ date }) => ({ question: 'day', date }));
+}
+
+/** The first that fits is the one. */
+const TOPICS: Topic[] = [
+  {
+    fits: (clause) => clause.has('gpa', 'gradeWord') && !clause.has('subject'),
+    harmless: ['gpa', 'gradeWord', 'soFar', 'attendance'],
+    read: (clause) => [{ question: 'cgpa', semester: takeSemester(clause) }],
+  },
+  {
+    fits: (clause) =>
+      !(clause.has('askHowMany', 'ask') && !clause.has('day', 'next')) &&
+      ((clause.has('askMayI') && clause.has('missed', 'attended', 'off')) ||
+        (!clause.has('ask') && clause.facts.some(({ word }) => /^(skip|bunk|miss)$/.test(word)))),
+    harmless: ['missed', 'attended', 'off', 'take', 'next', 'attendance', 'need', 'morning', 'evening'],
+    read: readSkip,
+  },
+  {
+    fits: (clause) =>
+      clause.has('attendance', 'target') || (clause.has('askHowMany', 'askMayI') && clause.has('missed', 'attended', 'need')) || (clause.has('subject') && /^how(s|is)?$/.test(clause.facts[0]?.word ?? '')),
+    harmless: ['attendance', 'missed', 'attended', 'need', 'target', 'atLeast', 'soFar', 'percent', 'number', 'lecture', 'lab', 'tutorial', 'semester'],
+    read: () => [{ question: 'attendance' }],
+  },
+  {
+    fits: (clause) => clause.has('next', 'now') || (!clause.has('day') && clause.has('askWhere') && clause.has('subject', 'class')),
+    harmless: ['next', 'attended', 'need', 'roomLabel', 'schedule'],
+    read: (clause) => {
+      clause.use(clause.left('day').filter(({ day }) => day.form === 'relative' && day.days === 0));
+      return [{ question: 'nextClass', kind: takeKind(clause) }];
+    },
+  },
+  {
+    fits: (clause) => clause.has('day', 'schedule') || (clause.has('classes') && clause.has('ask')),
+    harmless: ['schedule', 'free', 'holiday', 'off', 'morning', 'evening', 'lecture', 'lab', 'tutorial', 'time', 'ordinal'],
+    read: readDay,
+  },
+];
+
+const ASKING: FactType[] = [...QUESTION_OPENERS, 'questionMark', 'overall', 'now', 'all', 'campus', 'subjectWord', 'future'];
+
+export function readQuestion(clause: Clause): Proposal[] {
+  const topic = TOPICS.find(({ fits }) => fits(clause));
+  const questions = topic?.read(clause) ?? [];
+  const subjects = takeSubjects(clause);
+  if (!topic || questions.length === 0 || !clause.isSpent(...ASKING, ...topic.harmless)) return [{ intent: 'unknown' }];
+
+  const about = (subject?: string): Proposal[] => questions.map((question) => ({ intent: 'ask', ...question, subject }));
+  return subjects.length > 0 ? subjects.flatMap((fact) => forSubject(fact, about)) : about();
+}
