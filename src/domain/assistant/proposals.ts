@@ -39,6 +39,8 @@ export interface ClassReference {
   everyClass?: boolean;
   /** The date is one of a range, so the subject may well have no class on it. */
   inRange?: boolean;
+  /** The class that the student picked in the preview, or null for one that the timetable lacks. */
+  classKey?: string | null;
 }
 
 export type EditorName =
@@ -80,6 +82,7 @@ export type Proposal =
       subject: string;
       date: LocalDate;
       fromStart?: LocalTime;
+      classKey?: string | null;
       kind?: ClassKind;
       toDate: LocalDate;
       start?: LocalTime;

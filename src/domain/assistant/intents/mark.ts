@@ -77,7 +77,7 @@ export function readMarks(clause: Clause): Proposal[] {
   const { start } = takeTimes(clause);
   const kind = takeKind(clause);
 
-  const offer = (subject?: string): Proposal => ({ intent: 'editor', editor: 'mark', subject, date: named ? dates[0]?.date : undefined, status, start });
+  const offer = (subject?: string): Proposal => ({ intent: 'editor', editor: 'mark', subject, date: named ? dates[0]?.date : undefined, status: clause.has('doubt', 'not') ? undefined : status, start });
   const isAboutClass = subjects.length > 0 || clause.has('day', 'class', 'classes', 'all') || kind !== undefined;
   const isPlainVerb = clause.facts.some((fact) => is(fact, ...STATUSES) && /ed$|ent$|leave/.test(fact.word) && fact.word !== 'went');
   if ((!isAboutClass && !isPlainVerb) || (clause.has('drop') && !clause.has('day'))) return [{ intent: 'unknown' }];

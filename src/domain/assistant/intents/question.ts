@@ -40,10 +40,10 @@ const TOPICS: Topic[] = [
   },
   {
     fits: (clause) =>
-      !(clause.has('askHowMany', 'ask') && !clause.has('day', 'next')) &&
-      ((clause.has('askMayI') && clause.has('missed', 'attended', 'off')) ||
+      (clause.has('day', 'next') || !(clause.has('askHowMany') || (clause.has('ask') && !clause.has('subject')))) &&
+      ((clause.has('askMayI') && clause.has('missed', 'attended', 'excused', 'off')) ||
         (!clause.has('ask') && clause.facts.some(({ word }) => /^(skip|bunk|miss)$/.test(word)))),
-    harmless: ['missed', 'attended', 'off', 'take', 'next', 'attendance', 'need', 'morning', 'evening'],
+    harmless: ['missed', 'attended', 'excused', 'off', 'take', 'next', 'attendance', 'need', 'morning', 'evening'],
     read: readSkip,
   },
   {

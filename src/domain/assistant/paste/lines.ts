@@ -58,8 +58,10 @@ export function readLines(lines: readonly string[], lexicon: Lexicon, context: P
     const clauses = splitClauses(facts);
     return shareFacts(clauses).flatMap((clause, index) => {
       const own = clauses[index] ?? [];
-      const quote = clauses.length > 1 ? textOf(own.slice(is(own[0], ...SEPARATORS) ? 1 : 0)) : line.trim();
-      const proposals = readClause(underHeadings(clause, headings), context);
+      const words = clauses.length > 1 ? textOf(own.slice(is(own[0], ...SEPARATORS) ? 1 : 0)) : line.trim();
+      const whole = underHeadings(clause, headings);
+      const quote = hasAny(own, 'day') ? words : `${textOf(stretchOf(whole, 'day'))} ${words}`.trim();
+      const proposals = readClause(whole, context);
       const opensDay = rolesIn(own)[0] === 'day' && !rolesIn(own).includes('verb') && own.length <= MAX_CLAUSE_FACTS;
       if (opensDay) headings.set('day', stretchOf(own, 'day'));
       return proposals.map((proposal) => ({ ...proposal, quote }));

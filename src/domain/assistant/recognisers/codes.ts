@@ -46,7 +46,7 @@ function gradeSignAt(tokens: readonly Token[], at: number): string {
   if (!token) return '';
   const next = tokens[at + 1];
   const joinsWords = next?.gap === '' && next.shape !== 'sign';
-  const isSign = token.word === '+' || (/^[-*]$/.test(token.word) && !token.gap && !joinsWords);
+  const isSign = (token.word === '+' && next?.word !== '+') || (/^[-*]$/.test(token.word) && !token.gap && !joinsWords);
   return isSign ? token.word : (SPELT_SIGNS.get(token.word) ?? '');
 }
 

@@ -11,9 +11,12 @@ const REACH = 3;
 export function withNegations(original: readonly Fact[]): Fact[] {
   const facts = [...original];
   let statusAt = -1;
+  let negatedAt: number | undefined;
 
   facts.forEach((fact, index) => {
     if (is(fact, 'attended', 'missed')) statusAt = index;
+    // "Didn't attend maths or physics" is about both.
+    if (statusAt === negatedAt && /^n?or$/.test(fact.word)) facts[index] = reread(fact, { type: 'and' });
     if (!is(fact, 'not', 'nothing', 'no')) return;
 
     const status = facts[statusAt];
@@ -24,6 +27,7 @@ export function withNegations(original: readonly Fact[]): Fact[] {
     if (is(fact, 'not') && is(next, 'attended', 'missed')) {
       facts[index] = reread(fact, { type: 'filler' });
       facts[nextAt] = reread(next, { type: OPPOSITE[next.type] });
+      negatedAt = nextAt;
     } else if (!is(status, 'attended', 'missed')) {
       return;
     } else if (is(fact, 'not') && is(next, 'subject')) {

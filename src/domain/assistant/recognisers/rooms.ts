@@ -52,7 +52,7 @@ function bareRoom(facts: readonly Fact[], at: number, isAfterTime: boolean, isNa
   if (is(first, 'lecture', 'tutorial') && isPlace(second)) return run;
 
   const endsClass = is(facts[at - 1], 'time', 'day', 'comma') && isAfterTime && !is(facts[at + run.length], 'time', 'day');
-  const isNumbered = run.length === 2 && is(second, 'number') && (is(first, 'lab') || (isNamed && first.word.length <= 3));
+  const isNumbered = run.length === 2 && is(second, 'number') && (is(first, 'lab') || (isNamed && is(first, 'word') && (first.word.length <= 3 || isCapitalised(first))));
   const isNamedLab = isNamed && is(second, 'lab') && (is(first, 'word') || run.length > 2);
   return endsClass && (run.some(isPlace) || isNumbered || isNamedLab) ? run : [];
 }

@@ -93,8 +93,8 @@ const wordAsGrade: Rule = (fact, { near, lineHas, lexicon }) => {
 /** The C of "Programming in C" and of "missed C today". */
 const gradeAsName: Rule = (fact, { near, lineHas, lexicon }) => {
   if (!is(fact, 'grade')) return null;
-  const isAboutGrades = lineHas('got', 'gradeWord', 'credits') || !lineHas(...DATED, 'day', 'target', 'count');
-  if (isAboutGrades && !is(near(-1), 'at')) return null;
+  const isAboutGrades = lineHas('got', 'gradeWord', 'credits') || !lineHas(...DATED, 'day', 'target', 'count', 'newSubject');
+  if (isAboutGrades && !is(near(-1), 'at') && near(1)?.word !== '+') return null;
   if (/^\d/.test(fact.word)) return [{ type: 'number', value: Number(fact.word) }];
   const names = lexicon.subjects.filter(({ words }) => words.includes(fact.word)).map(({ name }) => name);
   return [names.length > 0 ? { type: 'subject', names, isWhole: false } : { type: 'word' }];
@@ -107,6 +107,22 @@ const cueAsName: Rule = (fact, { near }) => {
   const next = near(1);
   const opensName = is(next, 'word') || next?.word === 'theory' || (is(next, 'subject') && is(fact, 'campus')) || (is(next, 'subject') && fact.word === 'general');
   return isName || (opensName && NAME_OPENERS.has(fact.word)) ? [{ type: 'word' }] : null;
+};
+
+/** The first word of "IT Workshop", and the last of "new subject Law and Order". */
+const capitalisedAsName: Rule = (fact, { near, lineHas }) => {
+  if (!is(fact, 'filler', 'doubt', 'attendance', 'add', 'free') || !isCapitalised(fact) || fact.word.length < 2) return null;
+  const [previous, next] = [near(-1), near(1)];
+  const isShouted = (other: Fact): boolean => other.text === other.text.toUpperCase();
+  const isInitials = isShouted(fact) && is(next, 'word') && !isShouted(next);
+  const isInName = lineHas('newSubject', 'credits') && is(previous, 'newSubject', 'word', 'and', 'link', 'at') && !isShouted(fact) && !/^(code|with|worth)$/.test(fact.word);
+  return isInitials || isInName ? [{ type: 'word' }] : null;
+};
+
+/** "Is tomorrow a holiday" asks, with or without its question mark. */
+const leadingVerbAsQuestion: Rule = (fact, { near }) => {
+  const leads = !near(-1) && /^(is|are|was|were|does|did|will|has)$/.test(fact.word);
+  return leads && (is(near(1), 'day', 'subject', 'classes', 'campus') || /^(it|i|my|the|there)$/.test(near(1)?.word ?? '')) ? [{ type: 'ask' }] : null;
 };
 
 /** Leeway keeps no teachers, so "Dr Rao" is read and let go. */
@@ -152,6 +168,8 @@ const RULES = [
   wordAsGrade,
   gradeAsName,
   cueAsName,
+  capitalisedAsName,
+  leadingVerbAsQuestion,
   teacherAsFiller,
   butAsExcept,
   gotAsFiller,
@@ -176,5 +194,5 @@ export function recognise(line: string, lexicon: Lexicon, given: readonly Fact[]
   const present = new Set(scanned.map(({ type }) => type));
   const lineHas = (...types: FactType[]): boolean => types.some((type) => present.has(type));
   const facts = withNegations(applyRules(scanned, lineHas, lexicon));
-  return lineHas('time', 'day', 'roomLabel', 'move') ? withRooms(facts) : facts;
+  return lineHas('time', 'day', 'roomLabel', 'move', ...STATUSES) ? withRooms(facts) : facts;
 }

@@ -4,7 +4,7 @@ import { isTypoOf } from '../text/spelling';
 import { tokenise } from '../text/tokens';
 import type { Token } from '../text/tokens';
 import { ROMAN_NUMERALS } from '../vocabulary/calendar';
-import { COURSE_WORDS, NAME_LINKS, SHORT_FORMS } from '../vocabulary/courses';
+import { COURSE_WORDS, FULL_FORMS, NAME_LINKS, SHORT_FORMS } from '../vocabulary/courses';
 import type { Meaning } from './facts';
 
 export interface SubjectName {
@@ -46,6 +46,11 @@ function isShortFor(typed: string, word: string): boolean {
   return stem.length >= 3 && word.startsWith(stem);
 }
 
+/** The student named the subject "Stats", and now types "statistics". */
+function isLongFor(typed: string, word: string): boolean {
+  return FULL_FORMS.get(word) === typed;
+}
+
 function isMisspelt(typed: string, word: string): boolean {
   return !COURSE_WORDS.has(typed) && isTypoOf(typed, word, typed.length >= LONG_WORD ? 2 : 1);
 }
@@ -81,7 +86,7 @@ function fitAt(subject: SubjectName, tokens: readonly Token[], start: number, cl
     if (isNumeral(typed) && (at === start || claim(at) > 1)) break;
     const isFree = claim(at) === 0 && !isNumeral(typed);
     const fits = (word: string): boolean =>
-      word === typed || ((isFree || typed === 'lab') && (isShortFor(typed, word) || isMisspelt(typed, word)));
+      word === typed || ((isFree || typed === 'lab') && (isShortFor(typed, word) || isLongFor(typed, word) || isMisspelt(typed, word)));
     const from = next;
     const found = words.findIndex((word, index) => index >= from && word[0] === typed[0] && fits(word));
     const word = words[found];

@@ -14,8 +14,9 @@ export interface Token extends Typed {
   word: string;
 }
 
+/** Dotted letters, as in "p.m." and "O.S", make one word. */
 const TOKEN =
-  /([aApP]\.[mM]\b\.?|\p{L}[\p{L}\p{M}]*(?:['’`][a-zA-Z]+)?)|(\d+(?:[:.]\d+){0,2})|[-‐‑–—−~→>+*#&@%/,;:=.?!|]/gu;
+  /([a-zA-Z](?:\.[a-zA-Z]){1,4}\b\.?|[a-zA-Z]&[a-zA-Z]\b|\p{L}[\p{L}\p{M}]*(?:['’`][a-zA-Z]+)?)|(\d+(?:[:.]\d+){0,2})|[-‐‑–—−~→>+*#&@%/,;:=.?!|]/gu;
 
 const SAME_SIGNS: Partial<Record<string, string>> = {
   '‐': '-',
@@ -31,7 +32,7 @@ const SAME_SIGNS: Partial<Record<string, string>> = {
 
 function fold(word: string): string {
   const lower = word.toLowerCase();
-  return /^[a-z]+$/.test(lower) ? lower : lower.normalize('NFD').replace(/[\u0300-\u036f'’`.]/g, '');
+  return /^[a-z]+$/.test(lower) ? lower : lower.normalize('NFD').replace(/[\u0300-\u036f'’`.&]/g, '');
 }
 
 function isAbbreviation({ word }: Token): boolean {

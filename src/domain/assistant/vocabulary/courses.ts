@@ -17,6 +17,21 @@ export const SHORT_FORMS = new Map([
   ['govt', 'government'],
 ]);
 
+export const FULL_FORMS = new Map([
+  ['math', 'mathematics'],
+  ['maths', 'mathematics'],
+  ['stats', 'statistics'],
+  ['chem', 'chemistry'],
+  ['bio', 'biology'],
+  ['phy', 'physics'],
+  ['eco', 'economics'],
+  ['econ', 'economics'],
+  ['psych', 'psychology'],
+  ['calc', 'calculus'],
+  ['intro', 'introduction'],
+  ['engg', 'engineering'],
+]);
+
 /**
  * Words that are common in the names of courses. One of these is never a typo of another word, so
  * "Macroeconomics" is not taken for "Microeconomics", and it makes "applied physics" a new subject.
