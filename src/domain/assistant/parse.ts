@@ -9,8 +9,11 @@ export const MAX_TEXT_LENGTH = 20_000;
 const QUOTED_CELL = /(^|\t)"([^"\t]*)"(?=\t|$)/gm;
 
 function linesOf(text: string): string[] {
-  const flatten = (_: string, before: string, cell: string): string => before + cell.replace(/\s+/g, ' ');
-  return (text.includes('\t') ? text.replace(QUOTED_CELL, flatten) : text).split(/\r\n|[\n\r\u2028]/);
+  const flatten = (_: string, before: string, cell: string): string =>
+    before + cell.replace(/\s+/g, ' ');
+  return (text.includes('\t') ? text.replace(QUOTED_CELL, flatten) : text).split(
+    /\r\n|[\n\r\u2028]/,
+  );
 }
 
 /**
@@ -27,10 +30,13 @@ export function parseSentence(text: string, context: ParseContext): QuotedPropos
   const lines = linesOf(text);
   const blocks: QuotedProposal[][] = [];
   let unread = 0;
-  for (let at = 0; at < lines.length; ) {
+  for (let at = 0; at < lines.length;) {
     const grid = gridAt(lines, at, lexicon);
     if (grid) {
-      blocks.push(readLines(lines.slice(unread, at), lexicon, context), readGrid(grid, lexicon, context));
+      blocks.push(
+        readLines(lines.slice(unread, at), lexicon, context),
+        readGrid(grid, lexicon, context),
+      );
       unread = at + grid.height;
     }
     at += grid?.height ?? 1;

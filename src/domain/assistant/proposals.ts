@@ -63,7 +63,15 @@ export interface EditorFields extends Partial<ClassFields> {
 
 export type Question =
   /** With `upcoming`, no day was named: it asks about the next class from `date` on. */
-  | { question: 'skip'; date: LocalDate; until?: LocalDate; subject?: string; upcoming?: boolean; start?: LocalTime; kind?: ClassKind }
+  | {
+      question: 'skip';
+      date: LocalDate;
+      until?: LocalDate;
+      subject?: string;
+      upcoming?: boolean;
+      start?: LocalTime;
+      kind?: ClassKind;
+    }
   | { question: 'day'; date: LocalDate; subject?: string }
   | { question: 'attendance'; subject?: string }
   | { question: 'nextClass'; subject?: string; kind?: ClassKind }
@@ -92,7 +100,13 @@ export type Proposal =
   | { intent: 'grade'; title: string; grade: string; credits: number; semester?: string }
   | { intent: 'subject'; name: string; code?: string; credits?: number }
   | { intent: 'target'; pct: number; subject?: string }
-  | { intent: 'openingCount'; subject: string; attended: number; held: number; includesToday?: boolean }
+  | {
+      intent: 'openingCount';
+      subject: string;
+      attended: number;
+      held: number;
+      includesToday?: boolean;
+    }
   | { intent: 'holiday'; from: LocalDate; until: LocalDate; label?: string }
   | ({ intent: 'ask' } & Question)
   /** `outcomes` holds what each of the `candidates` would give. */

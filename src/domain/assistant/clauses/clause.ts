@@ -6,7 +6,22 @@ import { hasAny } from './roles';
 
 /** Grammar, which any sentence may have left over. */
 const GRAMMAR: FactType[] = [
-  'filler', 'link', 'at', 'on', 'to', 'from', 'between', 'dash', 'and', 'comma', 'but', 'stop', 'past', 'present', 'class', 'classes',
+  'filler',
+  'link',
+  'at',
+  'on',
+  'to',
+  'from',
+  'between',
+  'dash',
+  'and',
+  'comma',
+  'but',
+  'stop',
+  'past',
+  'present',
+  'class',
+  'classes',
 ];
 
 /**
@@ -31,7 +46,9 @@ export class Clause {
 
   /** Those of these types that are not yet taken. */
   left<T extends FactType>(...types: readonly T[]): FactOf<T>[] {
-    return this.facts.filter((fact): fact is FactOf<T> => is(fact, ...types) && !this.taken.has(fact));
+    return this.facts.filter(
+      (fact): fact is FactOf<T> => is(fact, ...types) && !this.taken.has(fact),
+    );
   }
 
   take<T extends FactType>(...types: readonly T[]): FactOf<T> | undefined {
@@ -50,6 +67,8 @@ export class Clause {
 
   /** Whether nothing is left but grammar and the types that are `harmless` to this intent. */
   isSpent(...harmless: FactType[]): boolean {
-    return this.facts.every((fact) => this.taken.has(fact) || GRAMMAR.includes(fact.type) || harmless.includes(fact.type));
+    return this.facts.every(
+      (fact) => this.taken.has(fact) || GRAMMAR.includes(fact.type) || harmless.includes(fact.type),
+    );
   }
 }

@@ -1,4 +1,11 @@
-import { addDays, dayNumber, eachDate, mondayOf, weekdayOf, weekdayOnOrAfter } from '@leeway/protocol/dates';
+import {
+  addDays,
+  dayNumber,
+  eachDate,
+  mondayOf,
+  weekdayOf,
+  weekdayOnOrAfter,
+} from '@leeway/protocol/dates';
 import type { DateRange, LocalDate, Weekday } from '@leeway/protocol/dates';
 import { is } from '../recognisers/facts';
 import type { SpokenDay } from '../recognisers/facts';
@@ -16,7 +23,12 @@ type WrittenDay = Extract<SpokenDay, { form: 'written' }>;
 
 const MAX_LISTED_DATES = 31;
 
-function choose(back: LocalDate | undefined, ahead: LocalDate | undefined, anchor: LocalDate, outlook: Outlook): LocalDate | undefined {
+function choose(
+  back: LocalDate | undefined,
+  ahead: LocalDate | undefined,
+  anchor: LocalDate,
+  outlook: Outlook,
+): LocalDate | undefined {
   if (!back || !ahead) return back ?? ahead;
   const isAheadNearer = dayNumber(ahead) - dayNumber(anchor) < dayNumber(anchor) - dayNumber(back);
   return outlook === 'ahead' || (outlook === 'nearest' && isAheadNearer) ? ahead : back;
@@ -26,30 +38,52 @@ function choose(back: LocalDate | undefined, ahead: LocalDate | undefined, ancho
 function datesFitting({ day, month, year }: WrittenDay, anchor: LocalDate): LocalDate[] {
   const [anchorYear, anchorMonth] = [Number(anchor.slice(0, 4)), Number(anchor.slice(5, 7))];
   return [-1, 0, 1]
-    .map((step) => (month ? Date.UTC(year ?? anchorYear + step, month - 1, day) : Date.UTC(anchorYear, anchorMonth - 1 + step, day)))
+    .map((step) =>
+      month
+        ? Date.UTC(year ?? anchorYear + step, month - 1, day)
+        : Date.UTC(anchorYear, anchorMonth - 1 + step, day),
+    )
     .map((instant) => new Date(instant))
     .filter((date) => date.getUTCDate() === day)
     .map((date) => date.toISOString().slice(0, 10));
 }
 
 /** A date in the current semester beats the outlook: in January, "20 Jan" is not last year's. */
-function writtenDate(day: WrittenDay, clause: Clause, anchor: LocalDate, outlook: Outlook): LocalDate | undefined {
+function writtenDate(
+  day: WrittenDay,
+  clause: Clause,
+  anchor: LocalDate,
+  outlook: Outlook,
+): LocalDate | undefined {
   const semester = clause.context.semesters.find(({ isCurrent }) => isCurrent);
   const all = datesFitting(day, anchor);
-  const inSemester = all.filter((date) => semester && date >= semester.startDate && date <= semester.endDate);
+  const inSemester = all.filter(
+    (date) => semester && date >= semester.startDate && date <= semester.endDate,
+  );
   const dates = day.month && inSemester.length > 0 ? inSemester : all;
   const back = dates.filter((date) => date <= anchor).at(-1);
-  const date = choose(back, dates.find((other) => other >= anchor), anchor, outlook);
+  const date = choose(
+    back,
+    dates.find((other) => other >= anchor),
+    anchor,
+    outlook,
+  );
   return date && (!day.weekday || day.weekday === weekdayOf(date)) ? date : undefined;
 }
 
 /** Undefined for a date that does not exist, or is not on the weekday given with it. */
-export function dateOf(day: SpokenDay, clause: Clause, outlook: Outlook, anchor = clause.today): LocalDate | undefined {
+export function dateOf(
+  day: SpokenDay,
+  clause: Clause,
+  outlook: Outlook,
+  anchor = clause.today,
+): LocalDate | undefined {
   const { today } = clause;
   if (day.form === 'relative') return addDays(today, day.days);
   if (day.form === 'written') return writtenDate(day, clause, anchor, outlook);
 
-  const onOrAfter = (date: LocalDate, days: number): LocalDate => weekdayOnOrAfter(addDays(date, days), day.weekday);
+  const onOrAfter = (date: LocalDate, days: number): LocalDate =>
+    weekdayOnOrAfter(addDays(date, days), day.weekday);
   if (day.form === 'inWeek') return onOrAfter(mondayOf(today), day.weeks * 7);
   if (day.which === 'last') return onOrAfter(today, -7);
   if (day.which === 'next') return onOrAfter(today, 1);
@@ -57,7 +91,9 @@ export function dateOf(day: SpokenDay, clause: Clause, outlook: Outlook, anchor 
   return choose(onOrAfter(anchor, -6), onOrAfter(anchor, 0), anchor, outlook);
 }
 
-export function isBareWeekday(day: SpokenDay): day is Extract<SpokenDay, { form: 'weekday' }> & { which: undefined } {
+export function isBareWeekday(
+  day: SpokenDay,
+): day is Extract<SpokenDay, { form: 'weekday' }> & { which: undefined } {
   return day.form === 'weekday' && !day.which;
 }
 
@@ -74,16 +110,23 @@ function takeSpokenRanges(clause: Clause): SpokenRange[] {
     const joint = clause.beside(fact, -reach);
     const isJoined = is(joint, 'to', 'dash') || (is(joint, 'and') && clause.has('between'));
     const open = ranges.at(-1);
-    if (isJoined && open && !open.until && clause.beside(fact, -reach - 1) === facts[index - 1]) open.until = day;
-    else if (is(joint, 'to') && /til|upto/.test(joint.word)) ranges.push({ from: { form: 'relative', days: 0 }, until: day });
+    if (isJoined && open && !open.until && clause.beside(fact, -reach - 1) === facts[index - 1])
+      open.until = day;
+    else if (is(joint, 'to') && /til|upto/.test(joint.word))
+      ranges.push({ from: { form: 'relative', days: 0 }, until: day });
     else ranges.push({ from: day });
   });
   // "Mon-Wed-Fri" is a list.
-  const isDashedList = facts.length > 2 && facts.slice(1).every((fact) => is(clause.beside(fact, -1), 'dash'));
+  const isDashedList =
+    facts.length > 2 && facts.slice(1).every((fact) => is(clause.beside(fact, -1), 'dash'));
   return isDashedList ? facts.map(({ day }) => ({ from: day })) : ranges;
 }
 
-function rangeOf({ from, until = from }: SpokenRange, clause: Clause, outlook: Outlook): DateRange | null {
+function rangeOf(
+  { from, until = from }: SpokenRange,
+  clause: Clause,
+  outlook: Outlook,
+): DateRange | null {
   if (outlook === 'back') {
     const last = dateOf(until, clause, outlook);
     const first = last && dateOf(from, clause, outlook, last);
@@ -108,10 +151,13 @@ export interface NamedDate {
 /** Each date named. Null if one is no real date, a range runs backwards, or there are too many. */
 export function takeDates(clause: Clause, outlook: Outlook): NamedDate[] | null {
   const ranges = takeRanges(clause, outlook);
-  const isUsable = ({ from, until }: DateRange): boolean => from <= until && dayNumber(until) - dayNumber(from) < MAX_LISTED_DATES;
+  const isUsable = ({ from, until }: DateRange): boolean =>
+    from <= until && dayNumber(until) - dayNumber(from) < MAX_LISTED_DATES;
   if (!ranges?.every(isUsable)) return null;
   const dates = ranges.flatMap((range): NamedDate[] =>
-    range.from === range.until ? [{ date: range.from }] : eachDate(range).map((date) => ({ date, inRange: true })),
+    range.from === range.until
+      ? [{ date: range.from }]
+      : eachDate(range).map((date) => ({ date, inRange: true })),
   );
   return [...new Map(dates.map((named) => [named.date, named])).values()];
 }

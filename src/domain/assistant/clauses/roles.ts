@@ -3,7 +3,20 @@ import type { Fact, FactType } from '../recognisers/facts';
 
 /** A clause has each role once, so a role that comes again starts the next clause. */
 const TYPES_BY_ROLE = {
-  verb: [...STATUSES, ...QUESTION_OPENERS, 'no', 'extra', 'move', 'drop', 'holiday', 'off', 'got', 'newSubject', 'newSubjects', 'target'],
+  verb: [
+    ...STATUSES,
+    ...QUESTION_OPENERS,
+    'no',
+    'extra',
+    'move',
+    'drop',
+    'holiday',
+    'off',
+    'got',
+    'newSubject',
+    'newSubjects',
+    'target',
+  ],
   subject: ['subject', 'word'],
   kind: ['lecture', 'lab', 'tutorial'],
   day: ['day'],
@@ -17,7 +30,9 @@ const TYPES_BY_ROLE = {
 export type Role = keyof typeof TYPES_BY_ROLE;
 
 const ROLES = new Map<FactType, Role>(
-  Object.entries(TYPES_BY_ROLE).flatMap(([role, types]) => types.map((type) => [type, role as Role] as const)),
+  Object.entries(TYPES_BY_ROLE).flatMap(([role, types]) =>
+    types.map((type) => [type, role as Role] as const),
+  ),
 );
 
 export function roleOf(fact: Fact | undefined): Role | undefined {

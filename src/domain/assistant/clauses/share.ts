@@ -13,7 +13,9 @@ const hasTimeRange = (facts: Facts): boolean => facts.some((fact) => is(fact, 't
 
 function looksAhead(facts: Facts): boolean {
   return facts.some(
-    (fact) => is(fact, 'future', 'present') || (is(fact, 'day') && fact.day.form === 'relative' && fact.day.days > 0),
+    (fact) =>
+      is(fact, 'future', 'present') ||
+      (is(fact, 'day') && fact.day.form === 'relative' && fact.day.days > 0),
   );
 }
 
@@ -25,7 +27,10 @@ const lendVerb: Loan = (clause, neighbour, isLater) => {
   if (!fits || (isLater && rolesIn(neighbour)[0] === 'verb')) return [];
   // Whatever casts doubt on the verb goes with it.
   const doubts = hasAny(neighbour, 'subject') && isMark(neighbour) ? (['word'] as const) : [];
-  return neighbour.filter((fact) => roleOf(fact) === 'verb' || is(fact, 'doubt', 'not', 'past', 'present', 'future', ...doubts));
+  return neighbour.filter(
+    (fact) =>
+      roleOf(fact) === 'verb' || is(fact, 'doubt', 'not', 'past', 'present', 'future', ...doubts),
+  );
 };
 
 const lendDays: Loan = (clause, neighbour, isLater) => {
@@ -33,34 +38,52 @@ const lendDays: Loan = (clause, neighbour, isLater) => {
   const daysLead = rolesIn(neighbour)[0] === 'day';
   if (!isMark(clause)) {
     const isSameKind = hasAny(clause, 'time') && hasVerb(clause) === hasVerb(neighbour);
-    return (isSameKind || (daysLead && !hasVerb(clause) && !hasAny(clause, 'grade'))) && !(isLater && daysLead) ? stretchOf(neighbour, 'day') : [];
+    return (isSameKind || (daysLead && !hasVerb(clause) && !hasAny(clause, 'grade'))) &&
+      !(isLater && daysLead)
+      ? stretchOf(neighbour, 'day')
+      : [];
   }
   const isNewSentence = is((isLater ? neighbour : clause)[0], 'stop');
-  const isOtherTense = looksAhead(neighbour) && hasAny(clause, 'attended', 'missed') && !hasAny(neighbour, 'attended', 'missed');
+  const isOtherTense =
+    looksAhead(neighbour) &&
+    hasAny(clause, 'attended', 'missed') &&
+    !hasAny(neighbour, 'attended', 'missed');
   const reaches = daysLead ? !isLater : !isNewSentence;
   return reaches && !isOtherTense ? stretchOf(neighbour, 'day') : [];
 };
 
 const lendSubject: Loan = (clause, neighbour, isLater) => {
-  if (rolesIn(clause).includes('subject') || hasAny(clause, 'all', 'campus', 'no', 'classes')) return [];
-  const fits = isMark(clause) ? isMark(neighbour) : hasAny(clause, 'time') && hasAny(neighbour, 'time');
+  if (rolesIn(clause).includes('subject') || hasAny(clause, 'all', 'campus', 'no', 'classes'))
+    return [];
+  const fits = isMark(clause)
+    ? isMark(neighbour)
+    : hasAny(clause, 'time') && hasAny(neighbour, 'time');
   if (!fits || (isLater && rolesIn(neighbour)[0] === 'subject')) return [];
   const kind = rolesIn(clause).includes('kind') ? [] : stretchOf(neighbour, 'kind');
-  return [...stretchOf(neighbour, 'subject'), ...kind, ...neighbour.filter((fact) => is(fact, 'doubt'))];
+  return [
+    ...stretchOf(neighbour, 'subject'),
+    ...kind,
+    ...neighbour.filter((fact) => is(fact, 'doubt')),
+  ];
 };
 
 /** "Attended everything but missed maths". */
 const lendException: Loan = (clause, neighbour, isLater) => {
   const isWholeDay = isMark(clause) && hasAny(clause, 'all') && !hasAny(clause, 'subject');
-  const isExcepted = isLater && is(neighbour[0], 'but') && isMark(neighbour) && hasAny(neighbour, 'subject');
+  const isExcepted =
+    isLater && is(neighbour[0], 'but') && isMark(neighbour) && hasAny(neighbour, 'subject');
   const isSameDay = stretchOf(clause, 'day')[0] === stretchOf(neighbour, 'day')[0];
   const isWholeSubject = !hasAny(neighbour, 'time', 'lecture', 'lab', 'tutorial');
-  return isWholeDay && isExcepted && isSameDay && isWholeSubject ? [implied({ type: 'except' }), ...stretchOf(neighbour, 'subject')] : [];
+  return isWholeDay && isExcepted && isSameDay && isWholeSubject
+    ? [implied({ type: 'except' }), ...stretchOf(neighbour, 'subject')]
+    : [];
 };
 
 const lendSemester: Loan = (clause, neighbour, isLater) => {
   const isAheadOfIt = isLater && rolesIn(neighbour)[0] === 'semester';
-  return hasAny(clause, 'grade') && !hasAny(clause, 'semester') && !isAheadOfIt ? stretchOf(neighbour, 'semester') : [];
+  return hasAny(clause, 'grade') && !hasAny(clause, 'semester') && !isAheadOfIt
+    ? stretchOf(neighbour, 'semester')
+    : [];
 };
 
 /** A stop keeps borrowed facts from being read as one name with the clause's last words. */

@@ -6,7 +6,8 @@ import type { Role } from './roles';
 const LOOK_AROUND = 6;
 
 const isListed = (role: Role | undefined): boolean => role === 'subject' || role === 'day';
-const strengthOf = (fact: Fact | undefined): number => SEPARATORS.findIndex((type) => type === fact?.type);
+const strengthOf = (fact: Fact | undefined): number =>
+  SEPARATORS.findIndex((type) => type === fact?.type);
 
 /** The roles from `start` up to the next separator. */
 function rolesAhead(facts: readonly Fact[], start: number): Role[] {
@@ -24,7 +25,8 @@ function cutBetween(facts: readonly Fact[], earlier: number, again: number): num
     const strength = strengthOf(facts[at]);
     if (strength < 0 || !before) continue;
 
-    const joinsList = isListed(before) && is(facts[at], 'and', 'comma') && rolesAhead(facts, at + 1)[0] === before;
+    const joinsList =
+      isListed(before) && is(facts[at], 'and', 'comma') && rolesAhead(facts, at + 1)[0] === before;
     if (joinsList && rolesAhead(facts, again).includes(before)) continue;
     const score = joinsList ? strength : SEPARATORS.length + Math.max(strength, 1);
     if (score >= best.score) best = { at: is(facts[at], 'questionMark') ? at + 1 : at, score };
@@ -61,7 +63,10 @@ function standsAlone(piece: readonly Fact[]): boolean {
   if (hasAny(piece, ...QUESTION_OPENERS) && is(piece[0], ...SEPARATORS)) return true;
   if (hasAny(piece, 'subject', 'time')) return roles.length > 1 || is(piece[0], ...SEPARATORS);
   if (hasAny(piece, 'word') && hasAny(piece, 'grade', 'credits', 'count')) return true;
-  return roles.includes('verb') && hasAny(piece, 'word', 'day', 'all', 'number', 'percent', 'gpa', 'next', 'attendance');
+  return (
+    roles.includes('verb') &&
+    hasAny(piece, 'word', 'day', 'all', 'number', 'percent', 'gpa', 'next', 'attendance')
+  );
 }
 
 /** Questions, moves and exceptions repeat roles within one clause. */
@@ -75,7 +80,8 @@ function continues(clause: readonly Fact[], piece: readonly Fact[]): boolean {
   }
   const hasVerb = rolesIn(piece).includes('verb');
   if (hasAny(clause, 'move')) return !hasVerb && !hasAny(piece, 'subject');
-  if (hasAny(clause, 'newSubject')) return !is(piece[0], ...SEPARATORS) || !rolesIn(piece).includes('subject');
+  if (hasAny(clause, 'newSubject'))
+    return !is(piece[0], ...SEPARATORS) || !rolesIn(piece).includes('subject');
   return hasAny([...clause, ...piece], 'except') && !hasVerb;
 }
 

@@ -11,7 +11,10 @@ const MAX_NAME_WORDS = 7;
 const MAX_UNFAMILIAR_WORDS = 2;
 
 /** Builds the proposals for a subject or, where several match, a pick among them. */
-export function forSubject({ names }: SubjectFact, build: (subject: string) => Proposal[]): Proposal[] {
+export function forSubject(
+  { names }: SubjectFact,
+  build: (subject: string) => Proposal[],
+): Proposal[] {
   const outcomes = names.map(build);
   return names.length > 1 ? [{ intent: 'pick', candidates: names, outcomes }] : outcomes.flat();
 }
@@ -27,7 +30,9 @@ export function takeSubjects(clause: Clause): SubjectFact[] {
   if (!first) return [];
   const rest = clause.facts.slice(clause.facts.indexOf(first));
   const end = rest.findIndex(
-    (fact, index) => !is(fact, 'subject', 'word', 'and', 'comma', 'filler', 'class') && !(is(fact, 'at', 'to', 'link') && is(rest[index - 1], 'and', 'comma')),
+    (fact, index) =>
+      !is(fact, 'subject', 'word', 'and', 'comma', 'filler', 'class') &&
+      !(is(fact, 'at', 'to', 'link') && is(rest[index - 1], 'and', 'comma')),
   );
   const subjects = (end < 0 ? rest : rest.slice(0, end)).filter((fact) => is(fact, 'subject'));
   clause.use(subjects);
@@ -44,7 +49,9 @@ export function nameRun(clause: Clause, first: Fact, tail: readonly FactType[] =
     const isAttached = fact.gap === '' && /^[-+#/.]$/.test(fact.word);
     const isNumeral = fact.text === 'I' || (is(fact, 'number') && /^(\d|\d{3,4})$/.test(fact.word));
     const followsName = index === length || is(rest[index - 1], 'dash');
-    const isTail = followsName && (isNumeral || tail.includes(fact.type) || (isAttached && /[+#]/.test(fact.word)));
+    const isTail =
+      followsName &&
+      (isNumeral || tail.includes(fact.type) || (isAttached && /[+#]/.test(fact.word)));
     if (isTail || is(fact, 'word', 'subject')) length = index + 1;
     else if (!isAttached && !NAME_LINKS.has(fact.word)) break;
   }
@@ -57,7 +64,8 @@ function readsAsNewName(run: readonly Fact[]): boolean {
   const unfamiliar = words.filter(({ word }) => !COURSE_WORDS.has(word));
   const subjects = run.filter((fact) => is(fact, 'subject'));
   if (words.length + subjects.length > MAX_NAME_WORDS || textOf(run).length < 2) return false;
-  if (subjects.length === 0) return unfamiliar.length <= MAX_UNFAMILIAR_WORDS || unfamiliar.every(isCapitalised);
+  if (subjects.length === 0)
+    return unfamiliar.length <= MAX_UNFAMILIAR_WORDS || unfamiliar.every(isCapitalised);
 
   const hasWhole = subjects.some(({ isWhole }) => isWhole);
   if (run.some((fact) => is(fact, 'and')) && (hasWhole || words.length === 0)) return false;
@@ -74,7 +82,8 @@ function readsAsNewName(run: readonly Fact[]): boolean {
 export function takeNewName(clause: Clause, tail: readonly FactType[] = []): string | undefined {
   const [first] = clause.left('word', 'subject');
   const run = first ? nameRun(clause, first, tail) : [];
-  if (!readsAsNewName(run) || clause.left('subject').some((fact) => !run.includes(fact))) return undefined;
+  if (!readsAsNewName(run) || clause.left('subject').some((fact) => !run.includes(fact)))
+    return undefined;
   clause.use(run);
   return textOf(run);
 }

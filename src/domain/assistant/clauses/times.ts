@@ -33,7 +33,9 @@ function startOf(start: SpokenTime, end: SpokenTime | undefined): number {
 function endOf(end: SpokenTime, start: number): number {
   const minutes = minutesOf(end);
   const isOpen = end.hour === 12 ? end.half !== 'pm' : !end.half || end.hour === 6;
-  return isOpen && minutes <= start && minutes + HALF_DAY - start <= LONGEST_EVENING_CLASS ? minutes + HALF_DAY : minutes;
+  return isOpen && minutes <= start && minutes + HALF_DAY - start <= LONGEST_EVENING_CLASS
+    ? minutes + HALF_DAY
+    : minutes;
 }
 
 /** A bare number that follows one of these types, or comes before a duration, is a time. */
@@ -57,7 +59,10 @@ export function takeTimes(clause: Clause, bareAfter: FactType[] = ['at']): Times
   const half = spoken.half ?? (partOfDay && (partOfDay.type === 'morning' ? 'am' : 'pm'));
   const start = startOf({ ...spoken, half }, fact?.end);
   const length = fact?.end ? endOf(fact.end, start) - start : clause.take('minutes')?.value;
-  return { start: timeOfMinutes(start), end: length === undefined ? undefined : timeOfMinutes(start + length) };
+  return {
+    start: timeOfMinutes(start),
+    end: length === undefined ? undefined : timeOfMinutes(start + length),
+  };
 }
 
 export function endsBeforeStart({ start, end }: Times): boolean {

@@ -1,6 +1,13 @@
 import { compareText } from '../../../utils/collections';
 import type { Clause } from '../clauses/clause';
-import { forSubject, isCourseCode, nameRun, soleName, takeNewName, takeSubjects } from '../clauses/subjects';
+import {
+  forSubject,
+  isCourseCode,
+  nameRun,
+  soleName,
+  takeNewName,
+  takeSubjects,
+} from '../clauses/subjects';
 import type { Proposal } from '../proposals';
 import { is } from '../recognisers/facts';
 import type { Fact } from '../recognisers/facts';
@@ -10,7 +17,13 @@ import { refuse } from './refusals';
 
 function ranksIn(name: string): number[] {
   return tokenise(name)
-    .map(({ word }) => ROMAN_NUMERALS.get(word) ?? ORDINAL_WORDS.get(word) ?? NUMBER_WORDS.get(word) ?? Number(word))
+    .map(
+      ({ word }) =>
+        ROMAN_NUMERALS.get(word) ??
+        ORDINAL_WORDS.get(word) ??
+        NUMBER_WORDS.get(word) ??
+        Number(word),
+    )
     .filter((rank) => rank < 100);
 }
 
@@ -18,10 +31,15 @@ function ranksIn(name: string): number[] {
 export function takeSemester(clause: Clause): string | undefined {
   const [fact] = clause.left('semester');
   if (!fact) return undefined;
-  const semesters = [...clause.context.semesters].sort((a, b) => compareText(a.startDate, b.startDate));
+  const semesters = [...clause.context.semesters].sort((a, b) =>
+    compareText(a.startDate, b.startDate),
+  );
   const current = semesters.findIndex(({ isCurrent }) => isCurrent);
   const matches = semesters.filter(
-    ({ name }, index) => name === fact.name || index - current === fact.offset || (fact.rank !== undefined && ranksIn(name).at(-1) === fact.rank),
+    ({ name }, index) =>
+      name === fact.name ||
+      index - current === fact.offset ||
+      (fact.rank !== undefined && ranksIn(name).at(-1) === fact.rank),
   );
   if (matches.length !== 1) return undefined;
   clause.use([fact]);
@@ -30,7 +48,9 @@ export function takeSemester(clause: Clause): string | undefined {
 
 /** In a row such as "Maths 4 A", the bare number is the credits. */
 function takeBareCredits(clause: Clause): number | undefined {
-  const fact = clause.left('number').find((number) => number.gap.includes('\t') || is(clause.beside(number, -1), 'comma', 'grade'));
+  const fact = clause
+    .left('number')
+    .find((number) => number.gap.includes('\t') || is(clause.beside(number, -1), 'comma', 'grade'));
   if (!fact || fact.value > 10) return undefined;
   clause.use([fact]);
   return fact.value;
@@ -40,18 +60,22 @@ export function readGrade(clause: Clause): Proposal[] {
   const grade = clause.take('grade')?.letter;
   const semester = takeSemester(clause);
   const code = clause.left('code').filter(isCourseCode).slice(0, 1);
-  const newTitle = takeNewName(clause, ['lab', 'tutorial']) ?? (clause.has('subject') ? undefined : code[0]?.text);
+  const newTitle =
+    takeNewName(clause, ['lab', 'tutorial']) ?? (clause.has('subject') ? undefined : code[0]?.text);
   if (newTitle) clause.use(code);
   const subjects = takeSubjects(clause);
   const given = clause.take('credits')?.value ?? takeBareCredits(clause);
-  if (given !== undefined && given <= 0) return refuse('outOfRange', 'Credits must be more than 0.');
+  if (given !== undefined && given <= 0)
+    return refuse('outOfRange', 'Credits must be more than 0.');
 
   const signs = [grade, given, semester, subjects[0], clause.has('got')].filter(Boolean);
-  if (signs.length < 2 && !clause.has('gradeWord') && !(grade && newTitle && clause.has('at'))) return [{ intent: 'unknown' }];
+  if (signs.length < 2 && !clause.has('gradeWord') && !(grade && newTitle && clause.has('at')))
+    return [{ intent: 'unknown' }];
 
   const isClear = clause.isSpent('got', 'gradeWord', 'add', 'set', 'subjectWord', 'newSubject');
   const build = (title: string | undefined): Proposal[] => {
-    const credits = given ?? clause.context.subjects.find(({ name }) => name === title)?.credits ?? undefined;
+    const credits =
+      given ?? clause.context.subjects.find(({ name }) => name === title)?.credits ?? undefined;
     return isClear && title && grade && credits
       ? [{ intent: 'grade', title, grade, credits, semester }]
       : [{ intent: 'editor', editor: 'grade', title, grade, credits, semester }];
@@ -63,8 +87,13 @@ export function readGrade(clause: Clause): Proposal[] {
 /** "CS 402", typed with a space, reaches the end of a name as a word and a number. */
 function splitOffCode(run: Fact[]): { name: string; code?: string } {
   const [letters, digits] = run.slice(-2);
-  const hasCode = run.length > 2 && /^[A-Z]{2,4}$/.test(letters?.text ?? '') && /^\d{3,4}$/.test(digits?.text ?? '');
-  return hasCode ? { name: textOf(run.slice(0, -2)), code: textOf(run.slice(-2)) } : { name: textOf(run) };
+  const hasCode =
+    run.length > 2 &&
+    /^[A-Z]{2,4}$/.test(letters?.text ?? '') &&
+    /^\d{3,4}$/.test(digits?.text ?? '');
+  return hasCode
+    ? { name: textOf(run.slice(0, -2)), code: textOf(run.slice(-2)) }
+    : { name: textOf(run) };
 }
 
 function takeNames(clause: Clause): Fact[][] {

@@ -17,7 +17,11 @@ function withDestination(facts: readonly Fact[]): readonly Fact[] {
     if (is(fact, 'dash') && !fact.text) return [implied({ type: 'to' })];
     if (is(fact, 'link') && fact.word === 'for') return [implied({ type: 'to' })];
     if (!is(fact, 'time') || !fact.end || !fact.word.includes('to')) return [fact];
-    return [implied({ type: 'time', start: fact.start }), implied({ type: 'to' }), implied({ type: 'time', start: fact.end })];
+    return [
+      implied({ type: 'time', start: fact.start }),
+      implied({ type: 'to' }),
+      implied({ type: 'time', start: fact.end }),
+    ];
   });
 }
 
@@ -25,7 +29,9 @@ function withDestination(facts: readonly Fact[]): readonly Fact[] {
 function destinationDate(day: SpokenDay, from: LocalDate, clause: Clause): LocalDate | undefined {
   if (!isBareWeekday(day)) return dateOf(day, clause, 'ahead');
   const inSameWeek = weekdayOnOrAfter(mondayOf(from), day.weekday);
-  return inSameWeek > clause.today ? inSameWeek : dateOf(day, clause, 'ahead', from > clause.today ? from : clause.today);
+  return inSameWeek > clause.today
+    ? inSameWeek
+    : dateOf(day, clause, 'ahead', from > clause.today ? from : clause.today);
 }
 
 export function readMove(clause: Clause): Proposal[] {
@@ -36,7 +42,9 @@ export function readMove(clause: Clause): Proposal[] {
 
   const subject = source.take('subject');
   const [fromDay, toDay] = [source.take('day'), destination.take('day')];
-  const date = fromDay ? dateOf(fromDay.day, clause, clause.has('past') ? 'nearest' : 'ahead') : clause.today;
+  const date = fromDay
+    ? dateOf(fromDay.day, clause, clause.has('past') ? 'nearest' : 'ahead')
+    : clause.today;
   const toDate = toDay && date ? destinationDate(toDay.day, date, clause) : date;
   const fromStart = takeTimes(source, ['at', 'from', 'day']).start;
   const times = takeTimes(destination, ['at', 'to', 'day']);
@@ -46,7 +54,17 @@ export function readMove(clause: Clause): Proposal[] {
   if (endsBeforeStart(times)) return ENDS_BEFORE_START;
   const isClear = source.isSpent('move', 'future', 'morning', 'evening') && destination.isSpent();
   if (!subject || !date || !toDate || !isClear || !(toDay ?? times.start ?? details.room)) {
-    return [{ intent: 'editor', editor: 'slot', subject: soleName(subject), date: toDay && toDate, ...details }];
+    return [
+      {
+        intent: 'editor',
+        editor: 'slot',
+        subject: soleName(subject),
+        date: toDay && toDate,
+        ...details,
+      },
+    ];
   }
-  return forSubject(subject, (name) => [{ intent: 'moveClass', subject: name, date, fromStart, toDate, ...details }]);
+  return forSubject(subject, (name) => [
+    { intent: 'moveClass', subject: name, date, fromStart, toDate, ...details },
+  ]);
 }

@@ -22,13 +22,21 @@ function readSkip(clause: Clause): Question[] {
     const upcoming = !which.start && !clause.has('all', 'campus', 'classes', 'off');
     return [{ question: 'skip', date: clause.today, upcoming, ...which }];
   }
-  return (ranges ?? []).map(({ from, until }) => ({ question: 'skip', date: from, until: until > from ? until : undefined, ...which }));
+  return (ranges ?? []).map(({ from, until }) => ({
+    question: 'skip',
+    date: from,
+    until: until > from ? until : undefined,
+    ...which,
+  }));
 }
 
 function readDay(clause: Clause): Question[] {
   const isPast = clause.has('past') || clause.facts.some(({ word }) => word.startsWith('did'));
   const dates = takeDates(clause, isPast ? 'back' : 'ahead');
-  return (dates?.length === 0 ? [{ date: clause.today }] : (dates ?? [])).map(({ date }) => ({ question: 'day', date }));
+  return (dates?.length === 0 ? [{ date: clause.today }] : (dates ?? [])).map(({ date }) => ({
+    question: 'day',
+    date,
+  }));
 }
 
 /** The first that fits is the one. */
@@ -40,20 +48,50 @@ const TOPICS: Topic[] = [
   },
   {
     fits: (clause) =>
-      (clause.has('day', 'next') || !(clause.has('askHowMany') || (clause.has('ask') && !clause.has('subject')))) &&
+      (clause.has('day', 'next') ||
+        !(clause.has('askHowMany') || (clause.has('ask') && !clause.has('subject')))) &&
       ((clause.has('askMayI') && clause.has('missed', 'attended', 'excused', 'off')) ||
         (!clause.has('ask') && clause.facts.some(({ word }) => /^(skip|bunk|miss)$/.test(word)))),
-    harmless: ['missed', 'attended', 'excused', 'off', 'take', 'next', 'attendance', 'need', 'morning', 'evening'],
+    harmless: [
+      'missed',
+      'attended',
+      'excused',
+      'off',
+      'take',
+      'next',
+      'attendance',
+      'need',
+      'morning',
+      'evening',
+    ],
     read: readSkip,
   },
   {
     fits: (clause) =>
-      clause.has('attendance', 'target') || (clause.has('askHowMany', 'askMayI') && clause.has('missed', 'attended', 'need')) || (clause.has('subject') && /^how(s|is)?$/.test(clause.facts[0]?.word ?? '')),
-    harmless: ['attendance', 'missed', 'attended', 'need', 'target', 'atLeast', 'soFar', 'percent', 'number', 'lecture', 'lab', 'tutorial', 'semester'],
+      clause.has('attendance', 'target') ||
+      (clause.has('askHowMany', 'askMayI') && clause.has('missed', 'attended', 'need')) ||
+      (clause.has('subject') && /^how(s|is)?$/.test(clause.facts[0]?.word ?? '')),
+    harmless: [
+      'attendance',
+      'missed',
+      'attended',
+      'need',
+      'target',
+      'atLeast',
+      'soFar',
+      'percent',
+      'number',
+      'lecture',
+      'lab',
+      'tutorial',
+      'semester',
+    ],
     read: () => [{ question: 'attendance' }],
   },
   {
-    fits: (clause) => clause.has('next', 'now') || (!clause.has('day') && clause.has('askWhere') && clause.has('subject', 'class')),
+    fits: (clause) =>
+      clause.has('next', 'now') ||
+      (!clause.has('day') && clause.has('askWhere') && clause.has('subject', 'class')),
     harmless: ['next', 'attended', 'need', 'roomLabel', 'schedule'],
     read: (clause) => {
       clause.use(clause.left('day').filter(({ day }) => day.form === 'relative' && day.days === 0));
@@ -62,19 +100,42 @@ const TOPICS: Topic[] = [
   },
   {
     fits: (clause) => clause.has('day', 'schedule') || (clause.has('classes') && clause.has('ask')),
-    harmless: ['schedule', 'free', 'holiday', 'off', 'morning', 'evening', 'lecture', 'lab', 'tutorial', 'time', 'ordinal'],
+    harmless: [
+      'schedule',
+      'free',
+      'holiday',
+      'off',
+      'morning',
+      'evening',
+      'lecture',
+      'lab',
+      'tutorial',
+      'time',
+      'ordinal',
+    ],
     read: readDay,
   },
 ];
 
-const ASKING: FactType[] = [...QUESTION_OPENERS, 'questionMark', 'overall', 'now', 'all', 'campus', 'subjectWord', 'future'];
+const ASKING: FactType[] = [
+  ...QUESTION_OPENERS,
+  'questionMark',
+  'overall',
+  'now',
+  'all',
+  'campus',
+  'subjectWord',
+  'future',
+];
 
 export function readQuestion(clause: Clause): Proposal[] {
   const topic = TOPICS.find(({ fits }) => fits(clause));
   const questions = topic?.read(clause) ?? [];
   const subjects = takeSubjects(clause);
-  if (!topic || questions.length === 0 || !clause.isSpent(...ASKING, ...topic.harmless)) return [{ intent: 'unknown' }];
+  if (!topic || questions.length === 0 || !clause.isSpent(...ASKING, ...topic.harmless))
+    return [{ intent: 'unknown' }];
 
-  const about = (subject?: string): Proposal[] => questions.map((question) => ({ intent: 'ask', ...question, subject }));
+  const about = (subject?: string): Proposal[] =>
+    questions.map((question) => ({ intent: 'ask', ...question, subject }));
   return subjects.length > 0 ? subjects.flatMap((fact) => forSubject(fact, about)) : about();
 }

@@ -16,45 +16,79 @@ type Intent = [fits: (clause: Clause) => boolean, read: (clause: Clause) => Prop
 
 /** "Physics attendance" and "tomorrow's classes" ask without a question word. */
 function isBareQuestion(clause: Clause): boolean {
-  const saysMore = rolesIn(clause.facts).some((role) => ['verb', 'time', 'figure', 'grade'].includes(role));
+  const saysMore = rolesIn(clause.facts).some((role) =>
+    ['verb', 'time', 'figure', 'grade'].includes(role),
+  );
   const namesDay = clause.has('classes', 'all') && clause.has('day') && !clause.has('subject');
-  return !saysMore && !clause.has('add', 'set') && (namesDay || clause.has('gpa', 'attendance', 'next', 'schedule'));
+  return (
+    !saysMore &&
+    !clause.has('add', 'set') &&
+    (namesDay || clause.has('gpa', 'attendance', 'next', 'schedule'))
+  );
 }
 
 function isHoliday(clause: Clause): boolean {
   if (clause.has('subject', 'take', 'attended', 'missed', 'excused')) return false;
-  const isAllAhead = clause.has('all', 'classes', 'campus') && clause.left('day').some(({ day }) => {
-    const outlook = clause.has('past') ? 'back' : clause.has('present', 'future') ? 'ahead' : 'nearest';
-    return (dateOf(day, clause, outlook) ?? '') > clause.today;
-  });
-  const hasNoClasses = clause.left('no').some((no) => is(clause.beside(no, 1), 'class', 'classes', 'campus', 'all'));
+  const isAllAhead =
+    clause.has('all', 'classes', 'campus') &&
+    clause.left('day').some(({ day }) => {
+      const outlook = clause.has('past')
+        ? 'back'
+        : clause.has('present', 'future')
+          ? 'ahead'
+          : 'nearest';
+      return (dateOf(day, clause, outlook) ?? '') > clause.today;
+    });
+  const hasNoClasses = clause
+    .left('no')
+    .some((no) => is(clause.beside(no, 1), 'class', 'classes', 'campus', 'all'));
   return clause.has('holiday', 'off') || hasNoClasses || (clause.has('cancelled') && isAllAhead);
 }
 
 /** A lunch hour or a free period in a pasted timetable. There is nothing to save for it. */
 function isBreak(clause: Clause): boolean {
-  const isNamed = clause.has('free') || (clause.has('time') && clause.has('holiday', 'off', 'no') && !clause.facts.some(({ word }) => word.startsWith('hol')));
+  const isNamed =
+    clause.has('free') ||
+    (clause.has('time') &&
+      clause.has('holiday', 'off', 'no') &&
+      !clause.facts.some(({ word }) => word.startsWith('hol')));
   return isNamed && clause.isSpent('free', 'holiday', 'off', 'no', 'time', 'day', 'minutes');
 }
 
 function isNewSubject(clause: Clause): boolean {
-  const hasGrade = clause.has('got', 'gradeWord') || clause.left('grade').some((grade) => !is(clause.beside(grade, 1), 'word'));
+  const hasGrade =
+    clause.has('got', 'gradeWord') ||
+    clause.left('grade').some((grade) => !is(clause.beside(grade, 1), 'word'));
   if (hasGrade || clause.has('time', 'day')) return false;
-  const isAdded = clause.has('add', 'subjectWord', 'code') && clause.has('credits') && !clause.has('grade');
-  return isAdded || clause.has('newSubject', 'newSubjects') || (is(clause.facts[0], 'subjectWord') && clause.facts[1]?.word === ':');
+  const isAdded =
+    clause.has('add', 'subjectWord', 'code') && clause.has('credits') && !clause.has('grade');
+  return (
+    isAdded ||
+    clause.has('newSubject', 'newSubjects') ||
+    (is(clause.facts[0], 'subjectWord') && clause.facts[1]?.word === ':')
+  );
 }
 
 /** The first that fits reads the clause. */
 const INTENTS: Intent[] = [
-  [(clause) => clause.has(...QUESTION_OPENERS, 'questionMark') || isBareQuestion(clause), readQuestion],
+  [
+    (clause) => clause.has(...QUESTION_OPENERS, 'questionMark') || isBareQuestion(clause),
+    readQuestion,
+  ],
   [isBreak, () => []],
   [isNewSubject, readSubject],
   [(clause) => clause.has('count', 'outOf'), readOpeningCount],
-  [(clause) => clause.has('target') || (clause.has('need', 'set') && clause.has('percent')), readTarget],
+  [
+    (clause) => clause.has('target') || (clause.has('need', 'set') && clause.has('percent')),
+    readTarget,
+  ],
   [(clause) => clause.has('move'), readMove],
   [isHoliday, readHoliday],
   [(clause) => clause.has(...STATUSES, 'no', 'off', 'drop'), readMarks],
-  [(clause) => clause.has('grade', 'got', 'gradeWord', 'credits') && !clause.has('time'), readGrade],
+  [
+    (clause) => clause.has('grade', 'got', 'gradeWord', 'credits') && !clause.has('time'),
+    readGrade,
+  ],
 ];
 
 export function readClause(facts: readonly Fact[], context: ParseContext): Proposal[] {

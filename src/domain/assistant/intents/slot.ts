@@ -29,7 +29,9 @@ function takeNewSubject(clause: Clause): Pick<ClassFields, 'newSubject' | 'code'
   const codes = clause.left('code').filter(isCourseCode);
   const newSubject = takeNewName(clause);
   const code = newSubject
-    ? codes.find((fact) => [-1, 1].some((offset) => is(clause.beside(fact, offset), 'word', 'subject')))
+    ? codes.find((fact) =>
+        [-1, 1].some((offset) => is(clause.beside(fact, offset), 'word', 'subject')),
+      )
     : codes.find((fact) => !clause.has('subject') && clause.facts[0] === fact);
   if (code) clause.use([code]);
   return { newSubject: newSubject ?? code?.text, code: code?.text };
@@ -37,19 +39,40 @@ function takeNewSubject(clause: Clause): Pick<ClassFields, 'newSubject' | 'code'
 
 /** A weekly slot or, on a date or with a word such as "extra", a single class. */
 export function readClass(clause: Clause): Proposal[] {
-  const isExtra = clause.has('extra') || (clause.has('day') && !clause.left('day').some(({ day }) => isBareWeekday(day)));
-  const dates = isExtra ? (takeDates(clause, clause.has('past') ? 'back' : 'ahead') ?? []).map(({ date }) => date) : [];
+  const isExtra =
+    clause.has('extra') ||
+    (clause.has('day') && !clause.left('day').some(({ day }) => isBareWeekday(day)));
+  const dates = isExtra
+    ? (takeDates(clause, clause.has('past') ? 'back' : 'ahead') ?? []).map(({ date }) => date)
+    : [];
   const weekdays = takeWeekdays(clause);
   const { start, end } = takeTimes(clause, ['at', 'day', 'from']);
   const fresh = takeNewSubject(clause);
   const known = clause.take('subject');
-  const kind = takeKind(clause) ?? (/\blab/i.test(soleName(known)?.split(' ').at(-1) ?? '') ? 'lab' : undefined);
+  const kind =
+    takeKind(clause) ??
+    (/\blab/i.test(soleName(known)?.split(' ').at(-1) ?? '') ? 'lab' : undefined);
   const room = takeRoom(clause);
 
   const hasDay = dates.length + weekdays.length > 0;
-  const isClear = clause.isSpent('add', 'extra', 'schedule', 'future', 'subjectWord', isExtra ? 'extra' : 'weekly');
+  const isClear = clause.isSpent(
+    'add',
+    'extra',
+    'schedule',
+    'future',
+    'subjectWord',
+    isExtra ? 'extra' : 'weekly',
+  );
   const isAboutClass = Boolean(known ?? kind ?? room) || clause.has('class', 'extra');
-  const details = [known, kind, room, start, hasDay, clause.has('class'), clause.has('add', 'extra')].filter(Boolean);
+  const details = [
+    known,
+    kind,
+    room,
+    start,
+    hasDay,
+    clause.has('class'),
+    clause.has('add', 'extra'),
+  ].filter(Boolean);
   if (isAboutClass ? details.length < 2 : !end) return [{ intent: 'unknown' }];
   if (endsBeforeStart({ start, end })) return ENDS_BEFORE_START;
 
@@ -57,7 +80,20 @@ export function readClass(clause: Clause): Proposal[] {
     // "Football tomorrow 4-5" is more likely a plan than a class of a new subject.
     const isNamed = subject.subject ?? (subject.newSubject && (!isExtra || isAboutClass));
     if (!isClear || !isNamed || !hasDay || !start || !end) {
-      return [{ intent: 'editor', editor: 'slot', ...subject, weekday: weekdays[0], weekdays, date: dates[0], start, end, room, kind }];
+      return [
+        {
+          intent: 'editor',
+          editor: 'slot',
+          ...subject,
+          weekday: weekdays[0],
+          weekdays,
+          date: dates[0],
+          start,
+          end,
+          room,
+          kind,
+        },
+      ];
     }
     const fields = { ...subject, start, end, room: room ?? '', kind: kind ?? 'lecture' };
     return [
@@ -66,5 +102,7 @@ export function readClass(clause: Clause): Proposal[] {
     ];
   };
   if (!known) return build(fresh);
-  return isClear ? forSubject(known, (subject) => build({ subject })) : build({ subject: soleName(known) });
+  return isClear
+    ? forSubject(known, (subject) => build({ subject }))
+    : build({ subject: soleName(known) });
 }

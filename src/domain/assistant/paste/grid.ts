@@ -69,31 +69,47 @@ export function gridAt(lines: readonly string[], start: number, lexicon: Lexicon
 }
 
 /** Where a header gives only starts, a period runs to the next, and the last as long as the one before. */
-function lengthAt(labels: readonly (Label | undefined)[], index: number, context: ParseContext): Fact[] {
+function lengthAt(
+  labels: readonly (Label | undefined)[],
+  index: number,
+  context: ParseContext,
+): Fact[] {
   const label = labels[index];
   if (!is(label, 'time') || label.end) return [];
   const [own, other] = [label, labels[index + 1] ?? labels[index - 1]].map(
     (time) => time && takeTimes(new Clause([time], context)).start,
   );
-  return own && other ? [implied({ type: 'minutes', value: Math.abs(minutesOfDay(other) - minutesOfDay(own)) })] : [];
+  return own && other
+    ? [implied({ type: 'minutes', value: Math.abs(minutesOfDay(other) - minutesOfDay(own)) })]
+    : [];
 }
 
-export function readGrid({ columns, rows }: Grid, lexicon: Lexicon, context: ParseContext): QuotedProposal[] {
+export function readGrid(
+  { columns, rows }: Grid,
+  lexicon: Lexicon,
+  context: ParseContext,
+): QuotedProposal[] {
   const rowLabels = rows.map(({ label }) => label);
 
   return rows.flatMap(({ line, label, cells }, row): QuotedProposal[] => {
     if (!label) {
-      const isBlank = scan(line, lexicon).every((fact) => is(fact, 'free', 'holiday', 'dash', 'comma', 'stop', 'filler'));
+      const isBlank = scan(line, lexicon).every((fact) =>
+        is(fact, 'free', 'holiday', 'dash', 'comma', 'stop', 'filler'),
+      );
       return isBlank ? [] : [{ intent: 'unknown', quote: line.trim() }];
     }
     return cells.flatMap((cell, column): QuotedProposal[] => {
       const heading = columns[column];
       if (EMPTY_CELL.test(cell)) return [];
       const quote = [label.text, heading?.text, cell.trim()].filter(Boolean).join(' ');
-      if (!heading) return hasAny(scan(cell, lexicon), 'free', 'holiday') ? [] : [{ intent: 'unknown', quote }];
+      if (!heading)
+        return hasAny(scan(cell, lexicon), 'free', 'holiday') ? [] : [{ intent: 'unknown', quote }];
 
       const length = [...lengthAt(columns, column, context), ...lengthAt(rowLabels, row, context)];
-      const facts = withBorrowed(recognise(cell, lexicon, [label, heading, implied({ type: 'stop' })]), length);
+      const facts = withBorrowed(
+        recognise(cell, lexicon, [label, heading, implied({ type: 'stop' })]),
+        length,
+      );
       return readClause(facts, context).map((proposal) => ({ ...proposal, quote }));
     });
   });

@@ -16,7 +16,12 @@ const BULLET = /^\s*(?:[-*•>#]+|\d{1,2}[.)])\s+/;
 
 /** What a heading can be, and which clauses below it take it up. */
 const HEADINGS: Partial<Record<Role, (clause: Facts) => boolean>> = {
-  day: (clause) => hasAny(clause, ...STATUSES, 'extra') ? !hasAny(clause, 'count') : !rolesIn(clause).includes('verb') && hasAny(clause, 'time', 'subject', 'minutes') && !hasAny(clause, 'grade', 'count'),
+  day: (clause) =>
+    hasAny(clause, ...STATUSES, 'extra')
+      ? !hasAny(clause, 'count')
+      : !rolesIn(clause).includes('verb') &&
+        hasAny(clause, 'time', 'subject', 'minutes') &&
+        !hasAny(clause, 'grade', 'count'),
   semester: (clause) => hasAny(clause, 'grade'),
   subject: (clause) => hasAny(clause, 'time') && hasAny(clause, 'day') && !hasAny(clause, 'free'),
 };
@@ -24,20 +29,31 @@ const HEADINGS: Partial<Record<Role, (clause: Facts) => boolean>> = {
 /** The role of a line that only heads those below it, such as "Monday:". */
 function headingRole(facts: Facts): Role | undefined {
   const [role, other] = rolesIn(facts);
-  const isBare = facts.every((fact) => roleOf(fact) ?? is(fact, 'filler', 'dash', 'to', 'on', 'link', 'and', 'comma', 'weekly', 'gradeWord'));
-  return role && !other && isBare && role in HEADINGS && facts.length <= MAX_CLAUSE_FACTS ? role : undefined;
+  const isBare = facts.every(
+    (fact) =>
+      roleOf(fact) ??
+      is(fact, 'filler', 'dash', 'to', 'on', 'link', 'and', 'comma', 'weekly', 'gradeWord'),
+  );
+  return role && !other && isBare && role in HEADINGS && facts.length <= MAX_CLAUSE_FACTS
+    ? role
+    : undefined;
 }
 
 function underHeadings(clause: Facts, headings: ReadonlyMap<Role, Facts>): Facts {
   const roles = rolesIn(clause);
   return [...headings].reduce(
-    (facts, [role, heading]) => (!roles.includes(role) && HEADINGS[role]?.(clause) ? withBorrowed(facts, heading) : facts),
+    (facts, [role, heading]) =>
+      !roles.includes(role) && HEADINGS[role]?.(clause) ? withBorrowed(facts, heading) : facts,
     clause,
   );
 }
 
 /** Reads sentences, one or more to a line, under any headings among them. */
-export function readLines(lines: readonly string[], lexicon: Lexicon, context: ParseContext): QuotedProposal[] {
+export function readLines(
+  lines: readonly string[],
+  lexicon: Lexicon,
+  context: ParseContext,
+): QuotedProposal[] {
   const headings = new Map<Role, Facts>();
   const rows = lines
     .filter((line) => /[^\s\-=_*|:]/.test(line))
@@ -46,23 +62,36 @@ export function readLines(lines: readonly string[], lexicon: Lexicon, context: P
   return rows.flatMap(({ line, facts }, row) => {
     const role = headingRole(facts);
     const below = rows[row + 1]?.facts ?? [];
-    const headsNext = role !== 'subject' || (HEADINGS.subject?.(below) && !rolesIn(below).includes('subject'));
+    const headsNext =
+      role !== 'subject' || (HEADINGS.subject?.(below) && !rolesIn(below).includes('subject'));
     if (role && headsNext) {
       headings.set(role, stretchOf(facts, role));
       return [];
     }
     if (rolesIn(facts).includes('subject')) headings.delete('subject');
     // An unreadable heading may be a day, so the lines below it are not the last day's.
-    if (role && !hasAny(facts, 'subject') && facts.filter(roleOf).length === 1 && /day|:\s*$/i.test(line)) headings.delete('day');
+    if (
+      role &&
+      !hasAny(facts, 'subject') &&
+      facts.filter(roleOf).length === 1 &&
+      /day|:\s*$/i.test(line)
+    )
+      headings.delete('day');
 
     const clauses = splitClauses(facts);
     return shareFacts(clauses).flatMap((clause, index) => {
       const own = clauses[index] ?? [];
-      const words = clauses.length > 1 ? textOf(own.slice(is(own[0], ...SEPARATORS) ? 1 : 0)) : line.trim();
+      const words =
+        clauses.length > 1 ? textOf(own.slice(is(own[0], ...SEPARATORS) ? 1 : 0)) : line.trim();
       const whole = underHeadings(clause, headings);
-      const quote = hasAny(own, 'day') ? words : `${textOf(stretchOf(whole, 'day'))} ${words}`.trim();
+      const quote = hasAny(own, 'day')
+        ? words
+        : `${textOf(stretchOf(whole, 'day'))} ${words}`.trim();
       const proposals = readClause(whole, context);
-      const opensDay = rolesIn(own)[0] === 'day' && !rolesIn(own).includes('verb') && own.length <= MAX_CLAUSE_FACTS;
+      const opensDay =
+        rolesIn(own)[0] === 'day' &&
+        !rolesIn(own).includes('verb') &&
+        own.length <= MAX_CLAUSE_FACTS;
       if (opensDay) headings.set('day', stretchOf(own, 'day'));
       return proposals.map((proposal) => ({ ...proposal, quote }));
     });

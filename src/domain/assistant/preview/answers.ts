@@ -5,7 +5,13 @@ import { leavePlan, skipEffect } from '../../attendance/leave';
 import type { Absence, Verdict } from '../../attendance/leave';
 import { overallOf } from '../../attendance/standing';
 import type { Standing } from '../../attendance/standing';
-import { outOfReachText, percentText, statusText, tallyText, verdictText } from '../../attendance/wording';
+import {
+  outOfReachText,
+  percentText,
+  statusText,
+  tallyText,
+  verdictText,
+} from '../../attendance/wording';
 import { classesBetween } from '../../schedule/classes';
 import type { ScheduledClass } from '../../schedule/classes';
 import { hasStarted } from '../../schedule/highlight';
@@ -26,21 +32,28 @@ const VERDICT_TITLES: Record<Verdict['kind'], string> = {
 };
 
 function standingsAsked(subject: string | undefined, world: World): Standing[] {
-  const subjects = subject === undefined ? world.timetable.subjects : [subjectNamed(world, subject)];
+  const subjects =
+    subject === undefined ? world.timetable.subjects : [subjectNamed(world, subject)];
   return subjects.map((each) => standingIn(world, each));
 }
 
 function absenceRow({ subject, missed, before, after, verdict }: Absence): CardRow {
   return {
     label: subject.name,
-    detail: joinDetails(plural(missed.length, 'class'), verdictText(verdict, (date) => formatDate(date, 'short'))),
+    detail: joinDetails(
+      plural(missed.length, 'class'),
+      verdictText(verdict, (date) => formatDate(date, 'short')),
+    ),
     before: percentText(before),
     value: percentText(after),
     status: after.forecast.status,
   };
 }
 
-function absencesAsked({ subject, date, until = date, upcoming, start, kind }: Asked<'skip'>, world: World): Absence[] {
+function absencesAsked(
+  { subject, date, until = date, upcoming, start, kind }: Asked<'skip'>,
+  world: World,
+): Absence[] {
   const standings = standingsAsked(subject, world);
   if (!upcoming && !start && !kind) return leavePlan(standings, { from: date, until }).absences;
 
@@ -48,7 +61,11 @@ function absencesAsked({ subject, date, until = date, upcoming, start, kind }: A
     .flatMap((standing) => standing.upcoming.map((entry) => ({ standing, entry })))
     .filter(({ entry }) => entry.date >= date && (upcoming === true || entry.date <= until))
     .filter(({ entry }) => (!start || entry.start === start) && (!kind || entry.kind === kind))
-    .sort((a, b) => compareText(a.entry.date, b.entry.date) || compareText(a.entry.start ?? '', b.entry.start ?? ''));
+    .sort(
+      (a, b) =>
+        compareText(a.entry.date, b.entry.date) ||
+        compareText(a.entry.start ?? '', b.entry.start ?? ''),
+    );
   const absence = next && skipEffect(next.standing, next.entry);
   return absence ? [absence] : [];
 }
@@ -58,12 +75,18 @@ function skipAnswer(asked: Asked<'skip'>, world: World): CardContent {
   const [worst] = absences;
   const date = (asked.upcoming ? worst?.missed[0]?.date : undefined) ?? asked.date;
   const when = daysText(date, asked.until ?? date, world);
-  if (!worst) return { title: 'No class left to miss', detail: joinDetails(asked.subject, !asked.upcoming && when) };
+  if (!worst)
+    return {
+      title: 'No class left to miss',
+      detail: joinDetails(asked.subject, !asked.upcoming && when),
+    };
 
   return {
     title: VERDICT_TITLES[worst.verdict.kind],
     detail: when,
-    note: absences.some(({ earlier }) => earlier.length > 0) ? 'If you attend every class until then.' : undefined,
+    note: absences.some(({ earlier }) => earlier.length > 0)
+      ? 'If you attend every class until then.'
+      : undefined,
     rows: absences.map(absenceRow),
   };
 }
@@ -71,7 +94,8 @@ function skipAnswer(asked: Asked<'skip'>, world: World): CardContent {
 function attendanceAnswer({ subject }: Asked<'attendance'>, world: World): CardContent {
   const standings = standingsAsked(subject, world);
   const [first] = standings;
-  if (!first) return { title: 'No subjects yet', detail: 'Add your timetable, then mark your classes.' };
+  if (!first)
+    return { title: 'No subjects yet', detail: 'Add your timetable, then mark your classes.' };
 
   const figure = subject ? first : overallOf(standings, world.transcript.settings.defaultTargetPct);
   const rows = standings.map((standing) => {
@@ -82,14 +106,25 @@ function attendanceAnswer({ subject }: Asked<'attendance'>, world: World): CardC
   if (figure.tally.held === 0) return { title: 'Nothing counted yet', rows };
   return {
     title: `${percentText(figure)} ${subject ? `in ${subject}` : 'overall'}`,
-    detail: joinDetails(`${tallyText(figure.tally, ' of ')} attended`, `Target ${figure.targetPct}%`, statusText(figure)),
+    detail: joinDetails(
+      `${tallyText(figure.tally, ' of ')} attended`,
+      `Target ${figure.targetPct}%`,
+      statusText(figure),
+    ),
     rows,
   };
 }
 
-function classesAsked(subject: string | undefined, from: LocalDate, until: LocalDate, world: World): ScheduledClass[] {
+function classesAsked(
+  subject: string | undefined,
+  from: LocalDate,
+  until: LocalDate,
+  world: World,
+): ScheduledClass[] {
   const id = subject === undefined ? undefined : subjectNamed(world, subject).id;
-  return classesBetween(world.timetable, from, until).filter(({ subjectId }) => !id || subjectId === id);
+  return classesBetween(world.timetable, from, until).filter(
+    ({ subjectId }) => !id || subjectId === id,
+  );
 }
 
 function nameOf({ subjectId, kind }: ScheduledClass, { timetable }: World): string {
@@ -100,12 +135,20 @@ const roomOf = ({ room }: ScheduledClass): string => room || 'Room not set';
 
 function nextClassAnswer({ subject, kind }: Asked<'nextClass'>, world: World): CardContent {
   const { now, timetable } = world;
-  const classes = classesAsked(subject, now.date, timetable.semester.endDate, world).filter((each) => !kind || each.kind === kind);
+  const classes = classesAsked(subject, now.date, timetable.semester.endDate, world).filter(
+    (each) => !kind || each.kind === kind,
+  );
   const current = classes.find((each) => hasStarted(each, now) && now.time < each.end);
   const next = classes.find((each) => !hasStarted(each, now));
-  const note = current && `Now: ${joinDetails(nameOf(current, world), timesText(current, world), roomOf(current))}`;
+  const note =
+    current &&
+    `Now: ${joinDetails(nameOf(current, world), timesText(current, world), roomOf(current))}`;
   if (!next) return { title: 'No more classes this semester', detail: subject, note };
-  return { title: `Next: ${nameOf(next, world)}`, detail: joinDetails(dayText(next.date, world), timesText(next, world), roomOf(next)), note };
+  return {
+    title: `Next: ${nameOf(next, world)}`,
+    detail: joinDetails(dayText(next.date, world), timesText(next, world), roomOf(next)),
+    note,
+  };
 }
 
 function dayAnswer({ subject, date }: Asked<'day'>, world: World): CardContent {

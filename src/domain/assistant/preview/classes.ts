@@ -19,7 +19,16 @@ import { classesMeant, classesOfDay, whichClass, withOptionForAll } from './whic
 import { daysText, dayText, timesText } from './wording';
 import { subjectNamed, worldAfter } from './world';
 
-const SAME_SLOT = ['subjectId', 'weekday', 'start', 'end', 'kind', 'from', 'until', 'everyWeeks'] as const;
+const SAME_SLOT = [
+  'subjectId',
+  'weekday',
+  'start',
+  'end',
+  'kind',
+  'from',
+  'until',
+  'everyWeeks',
+] as const;
 const NO_CLASS: Problem = { message: 'It has no class that day.', field: 'date' };
 
 function dateProblem(date: LocalDate, field: string, { timetable }: World): Problem | undefined {
@@ -32,7 +41,10 @@ function slotProblem(slot: Slot, overlap: Overlap | null, world: World): Problem
   return broken ?? (overlap ? { message: describeOverlap(overlap, world.formatTime) } : undefined);
 }
 
-function subjectOfClass({ subject, newSubject = '', code }: ProposalOf<'slot' | 'extraClass'>, world: World): SubjectPlan {
+function subjectOfClass(
+  { subject, newSubject = '', code }: ProposalOf<'slot' | 'extraClass'>,
+  world: World,
+): SubjectPlan {
   if (subject !== undefined) return { subject: subjectNamed(world, subject), changes: [] };
   const plan = planSubject({ name: newSubject, code }, world);
   return { ...plan, problem: plan.problem && { ...plan.problem, field: 'newSubject' } };
@@ -44,12 +56,25 @@ export function classCard(proposal: ProposalOf<'slot' | 'extraClass'>, world: Wo
   const owner = subjectOfClass(proposal, world);
   const isWeekly = proposal.intent === 'slot';
   const rhythm = isWeekly ? { weekday: proposal.weekday } : onlyOn(proposal.date);
-  const slot = newSlot({ id: world.newId(), subjectId: owner.subject.id, start, end, room, kind, ...rhythm });
+  const slot = newSlot({
+    id: world.newId(),
+    subjectId: owner.subject.id,
+    start,
+    end,
+    room,
+    kind,
+    ...rhythm,
+  });
 
   const when = isWeekly ? `${WEEKDAY_NAMES[proposal.weekday]}s` : dayText(proposal.date, world);
-  const heading = { title: owner.subject.name, detail: joinDetails(when, timesText(slot, world), room) };
-  const isRepeat = (other: Slot): boolean => SAME_SLOT.every((field) => other[field] === slot[field]) && (!room || other.room === room);
-  if (world.timetable.slots.some(isRepeat)) return { ...heading, note: 'Already in your timetable.' };
+  const heading = {
+    title: owner.subject.name,
+    detail: joinDetails(when, timesText(slot, world), room),
+  };
+  const isRepeat = (other: Slot): boolean =>
+    SAME_SLOT.every((field) => other[field] === slot[field]) && (!room || other.room === room);
+  if (world.timetable.slots.some(isRepeat))
+    return { ...heading, note: 'Already in your timetable.' };
 
   return {
     ...heading,
@@ -67,7 +92,10 @@ export function dropCard(proposal: ProposalOf<'dropClass'>, world: World): CardC
   const classes = classesOfDay(proposal, world).filter(({ scheduled }) => scheduled);
   const meant = classesMeant(classes, proposal)?.flatMap(({ scheduled }) => scheduled ?? []);
   if (!meant) return { ...heading, choice: withOptionForAll(whichClass(proposal, classes, world)) };
-  if (meant.length === 0) return proposal.inRange ? { ...heading, note: NO_CLASS.message } : { ...heading, problem: NO_CLASS };
+  if (meant.length === 0)
+    return proposal.inRange
+      ? { ...heading, note: NO_CLASS.message }
+      : { ...heading, problem: NO_CLASS };
 
   return {
     title: heading.title,
@@ -90,29 +118,51 @@ export function moveCard(proposal: ProposalOf<'moveClass'>, world: World): CardC
   const length = minutesOfDay(moving.end) - minutesOfDay(moving.start);
   const end = proposal.end ?? timeOfMinutes(minutesOfDay(start) + length);
   const newRoom = proposal.room?.trim() ?? '';
-  const { slot, overlap, changes } = planMove(world.timetable, moving, { date, start, end, room: newRoom || moving.room }, { today: world.now.date, newId: world.newId });
+  const { slot, overlap, changes } = planMove(
+    world.timetable,
+    moving,
+    { date, start, end, room: newRoom || moving.room },
+    { today: world.now.date, newId: world.newId },
+  );
   return {
     title,
     detail: joinDetails(dayText(date, world), timesText(slot, world), slot.room),
     note: `Was: ${joinDetails(from, timesText(moving, world))}`,
     // The room that it keeps may be an imported one, which is longer than a typed one can be.
-    problem: dateProblem(date, 'toDate', world) ?? slotProblem({ ...slot, room: newRoom }, overlap, world),
+    problem:
+      dateProblem(date, 'toDate', world) ?? slotProblem({ ...slot, room: newRoom }, overlap, world),
     changes,
   };
 }
 
-export function holidayCard({ from, until, label = '' }: ProposalOf<'holiday'>, world: World): CardContent {
+export function holidayCard(
+  { from, until, label = '' }: ProposalOf<'holiday'>,
+  world: World,
+): CardContent {
   const { semester, specialDays } = world.timetable;
   const name = label.trim().replace(/^./, (first) => first.toUpperCase());
   const heading = { title: name || 'No classes', detail: daysText(from, until, world) };
   const problem = problemIn(specialDayRules(semester).safeParse({ from, until, label }).error);
   if (problem) return { ...heading, problem };
-  if (specialDays.some((day) => day.from === from && day.until === until && day.followsWeekday === null)) {
+  if (
+    specialDays.some(
+      (day) => day.from === from && day.until === until && day.followsWeekday === null,
+    )
+  ) {
     return { ...heading, note: 'Already a holiday.' };
   }
 
-  const changes = [put('specialDay', newSpecialDay({ id: world.newId(), semesterId: semester.id, from, until, label: name }))];
+  const changes = [
+    put(
+      'specialDay',
+      newSpecialDay({ id: world.newId(), semesterId: semester.id, from, until, label: name }),
+    ),
+  ];
   const countIn = ({ timetable }: World): number => classesBetween(timetable, from, until).length;
   const freed = countIn(world) - countIn(worldAfter(world, changes));
-  return { ...heading, note: freed > 0 ? `Takes ${plural(freed, 'class')} off the timetable.` : undefined, changes };
+  return {
+    ...heading,
+    note: freed > 0 ? `Takes ${plural(freed, 'class')} off the timetable.` : undefined,
+    changes,
+  };
 }

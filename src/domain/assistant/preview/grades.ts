@@ -1,5 +1,3 @@
-import type { Semester } from '../../../types/records';
-import { StudentError } from '../../../utils/errors';
 import { plural } from '../../../utils/format';
 import { titleKey } from '../../grades/courses';
 import { resultsOf } from '../../grades/results';
@@ -10,13 +8,7 @@ import type { ProposalOf } from '../proposals';
 import { joinDetails, problemIn } from './card';
 import type { CardContent, World } from './card';
 import { asTitle } from './wording';
-import { byDistinctName, worldAfter } from './world';
-
-function semesterNamed({ timetable, transcript }: World, name: string | undefined): Semester {
-  const semester = name === undefined ? timetable.semester : byDistinctName(transcript.semesters).get(name);
-  if (!semester) throw new StudentError('That semester has been deleted.');
-  return semester;
-}
+import { semesterNamed, worldAfter } from './world';
 
 export function gradeCard(proposal: ProposalOf<'grade'>, world: World): CardContent {
   const { settings, entries } = world.transcript;
@@ -24,14 +16,29 @@ export function gradeCard(proposal: ProposalOf<'grade'>, world: World): CardCont
   const rows = entries.filter(({ semesterId }) => semesterId === semester.id);
   const earlier = rows.find((row) => titleKey(row.title) === titleKey(proposal.title));
   const title = earlier?.title ?? asTitle(proposal.title);
-  const detail = joinDetails(`Grade ${proposal.grade}`, plural(proposal.credits, 'credit'), semester.name);
+  const detail = joinDetails(
+    `Grade ${proposal.grade}`,
+    plural(proposal.credits, 'credit'),
+    semester.name,
+  );
 
-  const checked = gradeRowSchema(settings).safeParse({ title, credits: String(proposal.credits), grade: proposal.grade });
+  const checked = gradeRowSchema(settings).safeParse({
+    title,
+    credits: String(proposal.credits),
+    grade: proposal.grade,
+  });
   if (!checked.success) return { title, detail, problem: problemIn(checked.error) };
 
   const entry = earlier
-    ? buildGradeEntry({ ...checked.data, retakeOf: earlier.retakeOf, leftOut: isLeftOut(earlier, settings) }, earlier)
-    : buildGradeEntry(checked.data, { id: world.newId(), semesterId: semester.id, order: nextGradeOrder(rows) });
+    ? buildGradeEntry(
+        { ...checked.data, retakeOf: earlier.retakeOf, leftOut: isLeftOut(earlier, settings) },
+        earlier,
+      )
+    : buildGradeEntry(checked.data, {
+        id: world.newId(),
+        semesterId: semester.id,
+        order: nextGradeOrder(rows),
+      });
   const changes = [put('gradeEntry', entry)];
   const cgpaIn = ({ transcript }: World): string => resultsOf(transcript).cgpa;
   return {
@@ -45,7 +52,8 @@ export function gradeCard(proposal: ProposalOf<'grade'>, world: World): CardCont
 
 export function cgpaAnswer(semesterName: string | undefined, world: World): CardContent {
   const { cgpa, creditsCounted, semesters } = resultsOf(world.transcript);
-  if (creditsCounted === 0) return { title: 'No grades yet', detail: 'Add a course grade, and your CGPA will show here.' };
+  if (creditsCounted === 0)
+    return { title: 'No grades yet', detail: 'Add a course grade, and your CGPA will show here.' };
 
   const asked = semesterName === undefined ? undefined : semesterNamed(world, semesterName);
   return {
@@ -53,6 +61,10 @@ export function cgpaAnswer(semesterName: string | undefined, world: World): Card
     detail: `Over ${plural(creditsCounted, 'credit')}`,
     rows: semesters
       .filter((result) => (asked ? result.semester.id === asked.id : result.creditsCounted > 0))
-      .map((result) => ({ label: result.semester.name, detail: plural(result.creditsCounted, 'credit'), value: `SGPA ${result.sgpa}` })),
+      .map((result) => ({
+        label: result.semester.name,
+        detail: plural(result.creditsCounted, 'credit'),
+        value: `SGPA ${result.sgpa}`,
+      })),
   };
 }

@@ -1,6 +1,11 @@
 import { addDays } from '@leeway/protocol/dates';
 import { plural } from '../../../utils/format';
-import { markDateProblem, planMark, planMarkDay, planMarkWithoutSlot } from '../../attendance/marking';
+import {
+  markDateProblem,
+  planMark,
+  planMarkDay,
+  planMarkWithoutSlot,
+} from '../../attendance/marking';
 import { openingCountRules } from '../../attendance/opening';
 import { isUnmarked, registerBetween } from '../../attendance/register';
 import type { RegisterEntry } from '../../attendance/register';
@@ -13,7 +18,10 @@ import { classesMeant, classesOfDay, whichClass, withOptionForAll } from './whic
 import { dayText, timesText } from './wording';
 import { effectRows, subjectNamed } from './world';
 
-function dateProblem({ date }: ProposalOf<'mark' | 'markDay'>, { timetable, now }: World): Problem | undefined {
+function dateProblem(
+  { date }: ProposalOf<'mark' | 'markDay'>,
+  { timetable, now }: World,
+): Problem | undefined {
   const message = markDateProblem(timetable.semester, date, now.date);
   return message ? { message, field: 'date' } : undefined;
 }
@@ -37,18 +45,27 @@ export function markCard(proposal: ProposalOf<'mark'>, world: World): CardConten
   if (!meant) {
     const { question, options } = withOptionForAll(whichClass(proposal, classes, world));
     const another = { label: 'Another class', proposals: [{ ...proposal, classKey: null }] };
-    return { ...heading, choice: { question, options: (start ?? kind) ? [...options, another] : options } };
+    return {
+      ...heading,
+      choice: { question, options: (start ?? kind) ? [...options, another] : options },
+    };
   }
 
   const [entry] = meant;
   const changes = entry
     ? meant.flatMap((each) => planMark(each, { status }, world.now.date))
-    : planMarkWithoutSlot(world.timetable, { subjectId, date, status, start, kind }, world.now.date);
+    : planMarkWithoutSlot(
+        world.timetable,
+        { subjectId, date, status, start, kind },
+        world.now.date,
+      );
   const times = (entry ? meant : [proposal]).map((each) => timesText(each, world));
   return {
     title: heading.title,
     detail: joinDetails(heading.detail, ...times),
-    note: entry ? noteOn(entry) : 'Not in that day’s timetable, so it is saved as a class of its own.',
+    note: entry
+      ? noteOn(entry)
+      : 'Not in that day’s timetable, so it is saved as a class of its own.',
     rows: effectRows(world, changes, [subjectId]),
     changes,
   };
@@ -57,27 +74,41 @@ export function markCard(proposal: ProposalOf<'mark'>, world: World): CardConten
 export function markDayCard(proposal: ProposalOf<'markDay'>, world: World): CardContent {
   const { date, status, except = [] } = proposal;
   const excepted = except.map((name) => subjectNamed(world, name));
-  const timetable = { ...world.timetable, subjects: world.timetable.subjects.filter((subject) => !excepted.includes(subject)) };
+  const timetable = {
+    ...world.timetable,
+    subjects: world.timetable.subjects.filter((subject) => !excepted.includes(subject)),
+  };
   const classes = registerBetween(timetable, date, date);
   const open = classes.filter((entry) => isUnmarked(entry, world.now));
 
   const title = except.length > 0 ? `Every class except ${except.join(', ')}` : 'Every class';
   const problem = proposal.inRange ? undefined : dateProblem(proposal, world);
   if (problem) return { title, detail: dayText(date, world), problem };
-  if (classes.length === 0) return { title, detail: dayText(date, world), note: 'No classes that day.' };
+  if (classes.length === 0)
+    return { title, detail: dayText(date, world), note: 'No classes that day.' };
 
   const changes = planMarkDay(timetable, date, { status }, world.now);
   const passedOver = classes.length - open.length;
   return {
     title,
     detail: joinDetails(dayText(date, world), plural(open.length, 'class')),
-    note: passedOver > 0 ? `Leaves out ${plural(passedOver, 'class')} already counted or not yet started.` : undefined,
-    rows: effectRows(world, changes, open.map(({ subjectId }) => subjectId)),
+    note:
+      passedOver > 0
+        ? `Leaves out ${plural(passedOver, 'class')} already counted or not yet started.`
+        : undefined,
+    rows: effectRows(
+      world,
+      changes,
+      open.map(({ subjectId }) => subjectId),
+    ),
     changes,
   };
 }
 
-export function openingCountCard({ subject: title, attended, held, includesToday }: ProposalOf<'openingCount'>, world: World): CardContent {
+export function openingCountCard(
+  { subject: title, attended, held, includesToday }: ProposalOf<'openingCount'>,
+  world: World,
+): CardContent {
   const subject = subjectNamed(world, title);
   const detail = `${attended} of ${held} attended, up to ${includesToday ? 'and including today' : 'yesterday'}`;
   const problem = problemIn(openingCountRules.safeParse({ attended, held }).error);
@@ -85,7 +116,11 @@ export function openingCountCard({ subject: title, attended, held, includesToday
 
   const asOf = addDays(world.now.date, includesToday ? 0 : -1);
   const changes = [patch('subject', subject.id, { opening: { attended, held, asOf } })];
-  const hasMarks = world.timetable.sessions.some(({ subjectId, date }) => subjectId === subject.id && date <= asOf);
-  const note = hasMarks ? 'Earlier marks stay in the history, and are not added to this count.' : undefined;
+  const hasMarks = world.timetable.sessions.some(
+    ({ subjectId, date }) => subjectId === subject.id && date <= asOf,
+  );
+  const note = hasMarks
+    ? 'Earlier marks stay in the history, and are not added to this count.'
+    : undefined;
   return { title, detail, note, rows: effectRows(world, changes, [subject.id]), changes };
 }

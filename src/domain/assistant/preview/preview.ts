@@ -40,7 +40,9 @@ export function withKeys(proposals: readonly QuotedProposal[]): KeyedProposal[] 
 function amended(original: KeyedProposal, amendments: Amendments): KeyedProposal[] {
   const replacements = amendments.get(original.key) ?? [original.proposal];
   if (replacements.length === 1) return replacements.map((proposal) => ({ ...original, proposal }));
-  return replacements.flatMap((proposal, index) => amended({ ...original, proposal, key: `${original.key}/${index}` }, amendments));
+  return replacements.flatMap((proposal, index) =>
+    amended({ ...original, proposal, key: `${original.key}/${index}` }, amendments),
+  );
 }
 
 function contentOf({ proposal, quote }: KeyedProposal, world: World): CardContent {
@@ -73,9 +75,15 @@ function contentOf({ proposal, quote }: KeyedProposal, world: World): CardConten
     case 'editor':
       return offerCard(proposal, quote);
     case 'refuse':
-      return { title: quote ? quoted(quote) : 'Too much at once', problem: { message: proposal.message } };
+      return {
+        title: quote ? quoted(quote) : 'Too much at once',
+        problem: { message: proposal.message },
+      };
     case 'unknown':
-      return { title: quoted(quote), detail: 'Name a subject, and say what happened or when it meets.' };
+      return {
+        title: quoted(quote),
+        detail: 'Name a subject, and say what happened or when it meets.',
+      };
   }
 }
 
@@ -97,15 +105,25 @@ const TOO_MANY: QuotedProposal = {
 };
 
 const isBlocking = ({ problem, choice }: PreviewCard): boolean => Boolean(problem ?? choice);
-const savesSomething = (card: PreviewCard): boolean => !isBlocking(card) && Boolean(card.changes?.length);
+const savesSomething = (card: PreviewCard): boolean =>
+  !isBlocking(card) && Boolean(card.changes?.length);
 
 /** A day of "last week" on which there was no class. */
 function isEmptyDay(card: PreviewCard): boolean {
-  return 'inRange' in card.proposal && card.proposal.inRange === true && !isBlocking(card) && !card.changes;
+  return (
+    'inRange' in card.proposal &&
+    card.proposal.inRange === true &&
+    !isBlocking(card) &&
+    !card.changes
+  );
 }
 
 /** Plans each proposal on top of those before it, so cards see each other's subjects and overlaps. */
-export function previewOf(proposals: readonly KeyedProposal[], amendments: Amendments, start: World): Preview {
+export function previewOf(
+  proposals: readonly KeyedProposal[],
+  amendments: Amendments,
+  start: World,
+): Preview {
   const wanted = proposals.flatMap((keyed) => amended(keyed, amendments));
   let world = start;
   const all = (wanted.length > MAX_CARDS ? withKeys([TOO_MANY]) : wanted).map((keyed) => {

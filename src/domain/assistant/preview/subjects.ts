@@ -19,27 +19,49 @@ export interface SubjectPlan {
 }
 
 /** Finds the subject if it exists or an earlier card makes it, so that a paste makes each once. */
-export function planSubject({ name, code, credits }: Omit<ProposalOf<'subject'>, 'intent'>, world: World): SubjectPlan {
+export function planSubject(
+  { name, code, credits }: Omit<ProposalOf<'subject'>, 'intent'>,
+  world: World,
+): SubjectPlan {
   const { semester, subjects } = world.timetable;
   const existing = subjects.find((other) => titleKey(other.name) === titleKey(name));
   if (existing) return { subject: existing, changes: [] };
 
-  const subject = newSubject({ id: world.newId(), semesterId: semester.id, name: asTitle(name), code: code?.trim() || null, credits: credits ?? null }, subjects);
-  return { subject, changes: [put('subject', subject)], problem: problemIn(subjectRules.safeParse(subject).error) };
+  const subject = newSubject(
+    {
+      id: world.newId(),
+      semesterId: semester.id,
+      name: asTitle(name),
+      code: code?.trim() || null,
+      credits: credits ?? null,
+    },
+    subjects,
+  );
+  return {
+    subject,
+    changes: [put('subject', subject)],
+    problem: problemIn(subjectRules.safeParse(subject).error),
+  };
 }
 
 export function subjectCard(proposal: ProposalOf<'subject'>, world: World): CardContent {
   const { subject, changes, problem } = planSubject(proposal, world);
   return {
     title: subject.name,
-    detail: joinDetails(subject.code, subject.credits !== null && plural(subject.credits, 'credit')),
+    detail: joinDetails(
+      subject.code,
+      subject.credits !== null && plural(subject.credits, 'credit'),
+    ),
     note: changes.length === 0 ? 'You already have this subject.' : undefined,
     changes,
     problem,
   };
 }
 
-export function targetCard({ subject: name, pct }: ProposalOf<'target'>, world: World): CardContent {
+export function targetCard(
+  { subject: name, pct }: ProposalOf<'target'>,
+  world: World,
+): CardContent {
   const { settings } = world.transcript;
   const subject = name === undefined ? undefined : subjectNamed(world, name);
   const title = name ?? 'Default target';
@@ -49,7 +71,17 @@ export function targetCard({ subject: name, pct }: ProposalOf<'target'>, world: 
   return {
     title,
     detail: subject ? undefined : 'For every subject without one of its own',
-    rows: [{ label: 'Target', before: `${subject?.targetPct ?? settings.defaultTargetPct}%`, value: `${pct}%` }],
-    changes: [subject ? patch('subject', subject.id, { targetPct: pct }) : put('settings', { ...settings, defaultTargetPct: pct })],
+    rows: [
+      {
+        label: 'Target',
+        before: `${subject?.targetPct ?? settings.defaultTargetPct}%`,
+        value: `${pct}%`,
+      },
+    ],
+    changes: [
+      subject
+        ? patch('subject', subject.id, { targetPct: pct })
+        : patch('settings', settings.id, { defaultTargetPct: pct }),
+    ],
   };
 }

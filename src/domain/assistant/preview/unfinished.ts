@@ -12,7 +12,11 @@ const NEEDS: Record<EditorName, (offer: Offer) => Record<string, unknown>> = {
     'end time': offer.end,
   }),
   mark: ({ subject, date }) => ({ 'one of your subjects': subject, date }),
-  grade: ({ title, grade, credits }) => ({ course: title, 'a grade on your scale': grade, credits }),
+  grade: ({ title, grade, credits }) => ({
+    course: title,
+    'a grade on your scale': grade,
+    credits,
+  }),
   subject: ({ name }) => ({ name }),
   target: () => ({}),
   openingCount: ({ subject }) => ({ 'one of your subjects': subject }),
@@ -27,10 +31,15 @@ export function quoted(words: string): string {
 }
 
 export function offerCard(offer: Offer, quote: string): CardContent {
-  const missing = Object.entries(NEEDS[offer.editor](offer)).flatMap(([need, value]) => (value === undefined ? need : []));
+  const missing = Object.entries(NEEDS[offer.editor](offer)).flatMap(([need, value]) =>
+    value === undefined ? need : [],
+  );
   return {
     title: quoted(quote),
-    detail: missing.length > 0 ? `Still needed: ${missing.join(', ')}.` : 'Part of this is unclear. Reword it, or finish it in the editor.',
+    detail:
+      missing.length > 0
+        ? `Still needed: ${missing.join(', ')}.`
+        : 'Part of this is unclear. Reword it, or finish it in the editor.',
   };
 }
 

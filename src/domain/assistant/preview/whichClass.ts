@@ -11,20 +11,28 @@ export function classesOfDay({ subject, date }: ClassReference, world: World): R
 }
 
 /** Those of a day's classes that the student means, or null if they have to be asked. */
-export function classesMeant(classes: readonly RegisterEntry[], reference: ClassReference): RegisterEntry[] | null {
+export function classesMeant(
+  classes: readonly RegisterEntry[],
+  reference: ClassReference,
+): RegisterEntry[] | null {
   const { classKey, start, kind, everyClass, inRange } = reference;
   const picked = classes.filter(({ key }) => key === classKey);
   if (classKey === null || picked.length > 0 || classes.length === 0) return picked;
 
   const fitting = classes.filter((entry) => {
-    const isUnderWay = start && entry.start && entry.end && entry.start < start && start < entry.end;
+    const isUnderWay =
+      start && entry.start && entry.end && entry.start < start && start < entry.end;
     return (!start || entry.start === start || isUnderWay) && (!kind || entry.kind === kind);
   });
   if (inRange || fitting.length === 1) return fitting;
   return everyClass && fitting.length > 0 ? fitting : null;
 }
 
-export function whichClass(proposal: ProposalOf<'mark' | 'dropClass' | 'moveClass'>, classes: readonly RegisterEntry[], world: World): CardChoice {
+export function whichClass(
+  proposal: ProposalOf<'mark' | 'dropClass' | 'moveClass'>,
+  classes: readonly RegisterEntry[],
+  world: World,
+): CardChoice {
   return {
     question: 'Which class?',
     options: classes.map((entry) => ({
@@ -35,6 +43,9 @@ export function whichClass(proposal: ProposalOf<'mark' | 'dropClass' | 'moveClas
 }
 
 export function withOptionForAll({ question, options }: CardChoice): CardChoice {
-  const all = { label: options.length === 2 ? 'Both' : 'All of them', proposals: options.flatMap(({ proposals }) => proposals) };
+  const all = {
+    label: options.length === 2 ? 'Both' : 'All of them',
+    proposals: options.flatMap(({ proposals }) => proposals),
+  };
   return { question, options: options.length > 1 ? [...options, all] : options };
 }

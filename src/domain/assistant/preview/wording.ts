@@ -16,10 +16,15 @@ export function dayText(date: LocalDate, { now }: World): string {
 }
 
 export function daysText(from: LocalDate, until: LocalDate, world: World): string {
-  return from === until ? dayText(from, world) : `${dayText(from, world)} – ${dayText(until, world)}`;
+  return from === until
+    ? dayText(from, world)
+    : `${dayText(from, world)} – ${dayText(until, world)}`;
 }
 
-export function timesText({ start, end }: { start?: LocalTime | null; end?: LocalTime | null }, { formatTime }: World): string {
+export function timesText(
+  { start, end }: { start?: LocalTime | null; end?: LocalTime | null },
+  { formatTime }: World,
+): string {
   return [start, end].flatMap((time) => (time ? formatTime(time) : [])).join('–');
 }
 
@@ -28,7 +33,10 @@ export function asTitle(name: string): string {
   if (name !== name.toLowerCase()) return name.trim();
   return name.trim().replace(/\S+/g, (word, at: number) => {
     if (at > 0 && NAME_LINKS.has(word)) return word;
-    const isAcronym = word.length <= 2 || /^i+$/.test(word) || (word.length <= LONGEST_ACRONYM && /^[b-df-hj-np-tv-xz]+$/.test(word));
+    const isAcronym =
+      word.length <= 2 ||
+      /^i+$/.test(word) ||
+      (word.length <= LONGEST_ACRONYM && /^[b-df-hj-np-tv-xz]+$/.test(word));
     return isAcronym ? word.toUpperCase() : word.charAt(0).toUpperCase() + word.slice(1);
   });
 }

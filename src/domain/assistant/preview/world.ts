@@ -1,4 +1,4 @@
-import type { Change, Entity, RecordFields, Subject } from '../../../types/records';
+import type { Change, Entity, RecordFields, Semester, Subject } from '../../../types/records';
 import { groupBy, indexById } from '../../../utils/collections';
 import { StudentError } from '../../../utils/errors';
 import { standingOf } from '../../attendance/standing';
@@ -10,7 +10,9 @@ import { joinDetails } from './card';
 import type { CardRow, World } from './card';
 
 /** Proposals refer to records by name, so namesakes are told apart: "Physics (PH101)". */
-export function byDistinctName<T extends { name: string; code?: string | null }>(records: readonly T[]): Map<string, T> {
+export function byDistinctName<T extends { name: string; code?: string | null }>(
+  records: readonly T[],
+): Map<string, T> {
   const named = new Map<string, T>();
   for (const [name, namesakes] of groupBy(records, (record) => record.name)) {
     const haveOwnCodes = new Set(namesakes.map(({ code }) => code)).size === namesakes.length;
@@ -32,7 +34,10 @@ export function contextOf({ timetable, transcript, now }: World, locale: string)
       name,
       isCurrent: semester.id === timetable.semester.id,
     })),
-    subjects: [...byDistinctName(timetable.subjects)].map(([name, subject]) => ({ ...subject, name })),
+    subjects: [...byDistinctName(timetable.subjects)].map(([name, subject]) => ({
+      ...subject,
+      name,
+    })),
   };
 }
 
@@ -42,7 +47,21 @@ export function subjectNamed({ timetable }: World, name: string): Subject {
   return subject;
 }
 
-function applied<E extends Entity>(entity: E, records: readonly RecordFields[E][], changes: readonly Change[]): readonly RecordFields[E][] {
+export function semesterNamed(
+  { timetable, transcript }: World,
+  name: string | undefined,
+): Semester {
+  const semester =
+    name === undefined ? timetable.semester : byDistinctName(transcript.semesters).get(name);
+  if (!semester) throw new StudentError('That semester has been deleted.');
+  return semester;
+}
+
+function applied<E extends Entity>(
+  entity: E,
+  records: readonly RecordFields[E][],
+  changes: readonly Change[],
+): readonly RecordFields[E][] {
   const own = changes.filter((change) => change.entity === entity);
   if (own.length === 0) return records;
   const byId = indexById(records);
@@ -59,7 +78,11 @@ export function worldAfter(world: World, changes: readonly Change[]): World {
   const [settings = transcript.settings] = applied('settings', [transcript.settings], changes);
   return {
     ...world,
-    transcript: { ...transcript, settings, entries: applied('gradeEntry', transcript.entries, changes) },
+    transcript: {
+      ...transcript,
+      settings,
+      entries: applied('gradeEntry', transcript.entries, changes),
+    },
     timetable: {
       ...timetable,
       subjects: applied('subject', timetable.subjects, changes),
@@ -71,7 +94,10 @@ export function worldAfter(world: World, changes: readonly Change[]): World {
 }
 
 export function standingIn({ timetable, transcript, now }: World, subject: Subject): Standing {
-  return standingOf(timetable, subject, { defaultTargetPct: transcript.settings.defaultTargetPct, now });
+  return standingOf(timetable, subject, {
+    defaultTargetPct: transcript.settings.defaultTargetPct,
+    now,
+  });
 }
 
 export function standingRow(standing: Standing): CardRow {
@@ -84,7 +110,11 @@ export function standingRow(standing: Standing): CardRow {
 }
 
 /** Each of these subjects' figure, before and after the changes. */
-export function effectRows(world: World, changes: readonly Change[], subjectIds: readonly string[]): CardRow[] {
+export function effectRows(
+  world: World,
+  changes: readonly Change[],
+  subjectIds: readonly string[],
+): CardRow[] {
   const after = worldAfter(world, changes);
   const changed = indexById(after.timetable.subjects);
   return world.timetable.subjects

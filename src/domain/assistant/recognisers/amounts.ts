@@ -25,11 +25,20 @@ const second = (got: Captured): number => Number(got('whole2'));
 
 export const AMOUNT_ROWS: PhraseRow[] = [
   ...rows(['{number}'], (got) => ({ type: 'number', value: Number(got('number')) })),
-  ...rows(['{number} %|percent|pct|pc', '{number} per cent'], (got) => ({ type: 'percent', value: Number(got('number')) })),
-  ...rows([`{number} ~-? ${CREDITS} hours|hrs|points?`, `${CREDITS} :|=? {number}`], (got) => ({ type: 'credits', value: Number(got('number')) })),
+  ...rows(['{number} %|percent|pct|pc', '{number} per cent'], (got) => ({
+    type: 'percent',
+    value: Number(got('number')),
+  })),
+  ...rows([`{number} ~-? ${CREDITS} hours|hrs|points?`, `${CREDITS} :|=? {number}`], (got) => ({
+    type: 'credits',
+    value: Number(got('number')),
+  })),
   ...rows([`{whole} ~, ~5 ${CREDITS}`], (got) => ({ type: 'credits', value: first(got) + 0.5 })),
   ...rows(['{whole} -? day|days'], (got) => ({ type: 'dayCount', value: first(got) })),
-  ...rows(['{whole} -? week|weeks', 'a week'], (got) => ({ type: 'dayCount', value: 7 * (first(got) || 1) })),
+  ...rows(['{whole} -? week|weeks', 'a week'], (got) => ({
+    type: 'dayCount',
+    value: 7 * (first(got) || 1),
+  })),
 
   ...rows(
     [
@@ -39,9 +48,21 @@ export const AMOUNT_ROWS: PhraseRow[] = [
     (got) => ({ type: 'count', part: first(got), of: second(got) }),
   ),
   ...rows([`out of the? {whole} ${HELD}?`], (got) => ({ type: 'outOf', value: first(got) })),
-  ...rows(labelled(HELD, ATTENDED), (got) => ({ type: 'count', part: second(got), of: first(got) })),
-  ...rows(labelled(ATTENDED, MISSED), (got) => ({ type: 'count', part: first(got), of: first(got) + second(got) })),
-  ...rows(labelled(MISSED, ATTENDED), (got) => ({ type: 'count', part: second(got), of: first(got) + second(got) })),
+  ...rows(labelled(HELD, ATTENDED), (got) => ({
+    type: 'count',
+    part: second(got),
+    of: first(got),
+  })),
+  ...rows(labelled(ATTENDED, MISSED), (got) => ({
+    type: 'count',
+    part: first(got),
+    of: first(got) + second(got),
+  })),
+  ...rows(labelled(MISSED, ATTENDED), (got) => ({
+    type: 'count',
+    part: second(got),
+    of: first(got) + second(got),
+  })),
 
   ...rows(
     [`${SEMESTER} -|:|#? {rank}`, `{rank} ~st|nd|rd|th ${SEMESTER}`, `{ordinal} ${SEMESTER}`],

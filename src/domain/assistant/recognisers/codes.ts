@@ -9,7 +9,8 @@ const MAX_CODE_TOKENS = 7;
 function touchingRun(tokens: readonly Token[], start: number): Token[] {
   const run = tokens.slice(start, start + MAX_CODE_TOKENS);
   const end = run.findIndex(
-    ({ gap, shape, word }, index) => (index > 0 && gap !== '') || (shape === 'sign' && !'-./'.includes(word)),
+    ({ gap, shape, word }, index) =>
+      (index > 0 && gap !== '') || (shape === 'sign' && !'-./'.includes(word)),
   );
   if (end >= 0) run.length = end;
   while (run.at(-1)?.shape === 'sign') run.pop();
@@ -28,7 +29,11 @@ export function codeAt(tokens: readonly Token[], start: number): Match<Meaning[]
 }
 
 /** After "room", even "2-14" is a room. */
-export function numberedRoomAt(tokens: readonly Token[], start: number, labelLength: number): Match<Meaning[]> | null {
+export function numberedRoomAt(
+  tokens: readonly Token[],
+  start: number,
+  labelLength: number,
+): Match<Meaning[]> | null {
   const run = touchingRun(tokens, start + labelLength);
   if (!hasDigits(run)) return null;
   return { length: labelLength + run.length, value: [{ type: 'room', room: textOf(run) }] };
@@ -46,14 +51,20 @@ function gradeSignAt(tokens: readonly Token[], at: number): string {
   if (!token) return '';
   const next = tokens[at + 1];
   const joinsWords = next?.gap === '' && next.shape !== 'sign';
-  const isSign = (token.word === '+' && next?.word !== '+') || (/^[-*]$/.test(token.word) && !token.gap && !joinsWords);
+  const isSign =
+    (token.word === '+' && next?.word !== '+') ||
+    (/^[-*]$/.test(token.word) && !token.gap && !joinsWords);
   return isSign ? token.word : (SPELT_SIGNS.get(token.word) ?? '');
 }
 
 const MAX_GRADE_TOKENS = 3;
 
 /** A letter of the scale. With a sign that the scale lacks, it is an unknown word and no grade. */
-export function gradeAt(letters: ReadonlyMap<string, string>, tokens: readonly Token[], start: number): Match<Meaning[]> | null {
+export function gradeAt(
+  letters: ReadonlyMap<string, string>,
+  tokens: readonly Token[],
+  start: number,
+): Match<Meaning[]> | null {
   let match: Match<Meaning[]> | null = null;
   let key = '';
   for (const [index, token] of tokens.slice(start, start + MAX_GRADE_TOKENS).entries()) {

@@ -6,15 +6,21 @@ const TH = '~st|nd|rd|th';
 const TO = '-|to|till|until|through|thru';
 const NO_TIME = '!am|pm|h';
 const YESTERDAY = 'yesterday|yesterdays|yday|ydays|yest|ystd|ystrdy|ysterday|ytd|yestday';
-const TOMORROW = 'tomorrow|tomorrows|tmrw|tmrws|tmr|tmw|tmrow|tomo|tomm|tom|tomoro|tomorow|tommorow|tommorrow';
+const TOMORROW =
+  'tomorrow|tomorrows|tmrw|tmrws|tmr|tmw|tmrow|tomo|tomm|tom|tomoro|tomorow|tommorow|tommorrow';
 
 const on = (day: SpokenDay): Meaning[] => [{ type: 'day', day }];
 const relative = (days: number): Meaning[] => on({ form: 'relative', days });
-const range = (from: Meaning[], until: Meaning[]): Meaning[] => [...from, { type: 'dash' }, ...until];
+const range = (from: Meaning[], until: Meaning[]): Meaning[] => [
+  ...from,
+  { type: 'dash' },
+  ...until,
+];
 const optional = (digits: string): number | undefined => (digits ? Number(digits) : undefined);
 const weekdayIn = (got: Captured): Weekday => Number(got('weekday')) as Weekday;
 const every = (weekday: Weekday): Meaning[] => on({ form: 'weekday', weekday });
-const inWeek = (weekday: Weekday, weeks: number): Meaning[] => on({ form: 'inWeek', weekday, weeks });
+const inWeek = (weekday: Weekday, weeks: number): Meaning[] =>
+  on({ form: 'inWeek', weekday, weeks });
 
 function written(got: Captured, day = 'day'): Meaning[] {
   return on({
@@ -81,7 +87,10 @@ export const DATE_ROWS: PhraseRow[] = [
       ['next|nxt|coming|upcoming', 'next'],
       ['this coming', 'next'],
     ] as const
-  ).map(([words, which]): PhraseRow => [`${words} {weekday}`, (got) => on({ form: 'weekday', weekday: weekdayIn(got), which })]),
+  ).map(([words, which]): PhraseRow => [
+    `${words} {weekday}`,
+    (got) => on({ form: 'weekday', weekday: weekdayIn(got), which }),
+  ]),
   ...WEEKS.flatMap(([words, weeks]): PhraseRow[] => [
     [`${words} week|wk`, () => range(inWeek(1, weeks), inWeek(7, weeks))],
     [`${words} week|weeks|wk on? {weekday}`, (got) => inWeek(weekdayIn(got), weeks)],
@@ -98,7 +107,13 @@ export const DATE_ROWS: PhraseRow[] = [
   ].map((dates): PhraseRow => [dates, (got) => range(written(got), written(got, 'day2'))]),
   [
     '{year} ~-|/ ~{whole} ~-|/ ~{day}',
-    (got) => on({ form: 'written', year: Number(got('year')), month: Number(got('whole')), day: Number(got('day')) }),
+    (got) =>
+      on({
+        form: 'written',
+        year: Number(got('year')),
+        month: Number(got('whole')),
+        day: Number(got('day')),
+      }),
   ],
   ['{whole} / {whole2}', (got) => pair(got('whole'), got('whole2'))],
   ['{day} ~/ ~{day2} ~/ ~{whole}', (got) => pair(got('day'), got('day2'), got('whole'))],

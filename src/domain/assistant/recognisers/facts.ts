@@ -46,7 +46,10 @@ export const QUESTION_OPENERS = ['ask', 'askWhere', 'askHowMany', 'askMayI'] as 
 /** From the weakest to the strongest. */
 export const SEPARATORS = ['and', 'comma', 'but', 'stop', 'questionMark'] as const;
 
-export function is<T extends FactType>(fact: Fact | undefined, ...types: readonly T[]): fact is FactOf<T> {
+export function is<T extends FactType>(
+  fact: Fact | undefined,
+  ...types: readonly T[]
+): fact is FactOf<T> {
   return fact !== undefined && (types as readonly FactType[]).includes(fact.type);
 }
 

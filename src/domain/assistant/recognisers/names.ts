@@ -22,7 +22,11 @@ export class NameIndex {
   }
 
   /** `mayEndAt` turns down a name whose last token is better read with what follows it. */
-  matchAt(tokens: readonly Token[], start: number, mayEndAt: (at: number) => boolean): Match<string[]> | null {
+  matchAt(
+    tokens: readonly Token[],
+    start: number,
+    mayEndAt: (at: number) => boolean,
+  ): Match<string[]> | null {
     let match: Match<string[]> | null = null;
     let key = '';
     for (let at = start, token = tokens[at]; token; at += 1, token = tokens[at]) {
@@ -30,7 +34,8 @@ export class NameIndex {
       key += piece;
       if (!this.beginnings.has(key)) break;
       const found = piece && mayEndAt(at) && this.entries.get(key);
-      if (found) match = { length: at - start + 1, value: [...new Set(found.map(({ name }) => name))] };
+      if (found)
+        match = { length: at - start + 1, value: [...new Set(found.map(({ name }) => name))] };
     }
     return match;
   }

@@ -16,7 +16,8 @@ export function withNegations(original: readonly Fact[]): Fact[] {
   facts.forEach((fact, index) => {
     if (is(fact, 'attended', 'missed')) statusAt = index;
     // "Didn't attend maths or physics" is about both.
-    if (statusAt === negatedAt && /^n?or$/.test(fact.word)) facts[index] = reread(fact, { type: 'and' });
+    if (statusAt === negatedAt && /^n?or$/.test(fact.word))
+      facts[index] = reread(fact, { type: 'and' });
     if (!is(fact, 'not', 'nothing', 'no')) return;
 
     const status = facts[statusAt];
@@ -32,7 +33,11 @@ export function withNegations(original: readonly Fact[]): Fact[] {
       return;
     } else if (is(fact, 'not') && is(next, 'subject')) {
       facts[index] = reread(fact, { type: OPPOSITE[status.type] });
-    } else if (index - statusAt <= 2 && (is(fact, 'nothing') || (is(fact, 'no') && is(next, 'class', 'classes') && !is(facts[index - 1], 'subject')))) {
+    } else if (
+      index - statusAt <= 2 &&
+      (is(fact, 'nothing') ||
+        (is(fact, 'no') && is(next, 'class', 'classes') && !is(facts[index - 1], 'subject')))
+    ) {
       facts[statusAt] = reread(status, { type: OPPOSITE[status.type] });
       facts[index] = reread(fact, { type: 'all' });
     }

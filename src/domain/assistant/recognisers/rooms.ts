@@ -7,7 +7,8 @@ const MAX_ROOM_FACTS = 5;
 
 const isPlace = (fact: Fact | undefined): boolean => is(fact, 'word') && PLACE_WORDS.has(fact.word);
 const isLetter = (fact: Fact): boolean => /^[a-z]$/.test(fact.word);
-const isLabel = (fact: Fact | undefined): boolean => fact !== undefined && (isLetter(fact) || is(fact, 'number', 'code'));
+const isLabel = (fact: Fact | undefined): boolean =>
+  fact !== undefined && (isLetter(fact) || is(fact, 'number', 'code'));
 
 /** The facts from `start` on that could make up a room's name. It ends at its number. */
 function runAt(facts: readonly Fact[], start: number): Fact[] {
@@ -17,7 +18,9 @@ function runAt(facts: readonly Fact[], start: number): Fact[] {
     const previous = run.at(-1);
     const isClosed = is(previous, 'number', 'code', 'room');
     const describesPlace =
-      is(fact, 'subject', 'lecture', 'tutorial', 'add') && (isPlace(next) || is(next, 'lab', 'roomLabel', 'room')) && index === 0;
+      is(fact, 'subject', 'lecture', 'tutorial', 'add') &&
+      (isPlace(next) || is(next, 'lab', 'roomLabel', 'room')) &&
+      index === 0;
     const followsPlace = run.some((part) => isPlace(part) || is(part, 'lab'));
     const isNamePart = is(fact, 'lab', 'roomLabel', 'room') || (is(fact, 'word') && !followsPlace);
     const fits = isPlace(fact) || (!isClosed && (isLabel(fact) || isNamePart || describesPlace));
@@ -39,20 +42,35 @@ function announcedRoom(facts: readonly Fact[], at: number, isAfterTime: boolean)
   // "At 10" is a time until the line has given one.
   if (is(first, 'number') && announcer.word !== 'in' && !isAfterTime) return [];
 
-  const isClear = run.some((fact) => isPlace(fact) || is(fact, 'number', 'code', 'lab', 'roomLabel', 'room'));
+  const isClear = run.some(
+    (fact) => isPlace(fact) || is(fact, 'number', 'code', 'lab', 'roomLabel', 'room'),
+  );
   return isClear || (isAfterTime && run.every(isCapitalised)) ? run : [];
 }
 
 /** A room that nothing announces: "Hall 3" anywhere, and "Main Hall" or "lab 2" after the time. */
-function bareRoom(facts: readonly Fact[], at: number, isAfterTime: boolean, isNamed: boolean): Fact[] {
+function bareRoom(
+  facts: readonly Fact[],
+  at: number,
+  isAfterTime: boolean,
+  isNamed: boolean,
+): Fact[] {
   const run = runAt(facts, at);
   const [first, second] = run;
   if (!first) return [];
-  if (isPlace(first)) return isLabel(second) || (isAfterTime && !is(facts[at + 1], 'word')) ? run : [];
+  if (isPlace(first))
+    return isLabel(second) || (isAfterTime && !is(facts[at + 1], 'word')) ? run : [];
   if (is(first, 'lecture', 'tutorial') && isPlace(second)) return run;
 
-  const endsClass = is(facts[at - 1], 'time', 'day', 'comma') && isAfterTime && !is(facts[at + run.length], 'time', 'day');
-  const isNumbered = run.length === 2 && is(second, 'number') && (is(first, 'lab') || (isNamed && is(first, 'word') && (first.word.length <= 3 || isCapitalised(first))));
+  const endsClass =
+    is(facts[at - 1], 'time', 'day', 'comma') &&
+    isAfterTime &&
+    !is(facts[at + run.length], 'time', 'day');
+  const isNumbered =
+    run.length === 2 &&
+    is(second, 'number') &&
+    (is(first, 'lab') ||
+      (isNamed && is(first, 'word') && (first.word.length <= 3 || isCapitalised(first))));
   const isNamedLab = isNamed && is(second, 'lab') && (is(first, 'word') || run.length > 2);
   return endsClass && (run.some(isPlace) || isNumbered || isNamedLab) ? run : [];
 }

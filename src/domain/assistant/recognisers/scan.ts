@@ -43,12 +43,17 @@ function phraseRows(): PhraseRow[] {
 const joinWords = (tokens: readonly Token[]): string => tokens.map(({ word }) => word).join('');
 
 export function lexiconFor({ subjects, semesters, grades, locale }: ParseContext): Lexicon {
-  const dateParts = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'numeric' }).formatToParts(0);
+  const dateParts = new Intl.DateTimeFormat(locale, {
+    day: 'numeric',
+    month: 'numeric',
+  }).formatToParts(0);
   return {
     phrases: (phrases ??= new PatternTable(phraseRows())),
     subjects: subjectNames(subjects),
     exactSubjects: new NameIndex(
-      subjects.flatMap(({ name, code }) => [name, code ?? ''].map((spelling) => ({ spelling, name }))),
+      subjects.flatMap(({ name, code }) =>
+        [name, code ?? ''].map((spelling) => ({ spelling, name })),
+      ),
     ),
     semesters: new NameIndex(semesters.map(({ name }) => ({ spelling: name, name }))),
     letters: new Map(grades.map((letter) => [joinWords(tokenise(letter)), letter])),
@@ -64,7 +69,8 @@ function corrected(token: Token, lexicon: Lexicon): Token {
   return { ...token, word: meant };
 }
 
-const EVERYDAY_WORD = /^([a-z]{2}|and|the|for|was|all|did|had|has|are|but|not|got|can|how|add|set|lab|off)$/;
+const EVERYDAY_WORD =
+  /^([a-z]{2}|and|the|for|was|all|did|had|has|are|but|not|got|can|how|add|set|lab|off)$/;
 const SHORTHAND = /^(od|dl|bc|cg|rm|rn|hw|nd|am)$/;
 
 /** "TOM" is Theory of Machines before it is tomorrow, but "it" is a subject only as "IT". */
@@ -75,18 +81,31 @@ function yieldsToInitials({ text, word }: Token, isShouted: boolean, lexicon: Le
   return isInitials(lexicon.subjects, word);
 }
 
-function readingAt(tokens: readonly Token[], at: number, phraseAt: (at: number) => Reading, lexicon: Lexicon): Reading {
+function readingAt(
+  tokens: readonly Token[],
+  at: number,
+  phraseAt: (at: number) => Reading,
+  lexicon: Lexicon,
+): Reading {
   const claim = (index: number): number => phraseAt(index)?.length ?? 0;
   // "Maths 2" is not what "maths 2-3pm" names.
-  const mayEndAt = (index: number): boolean => tokens[index]?.shape !== 'number' || claim(index) <= 1 || tokens[index].gap === '';
+  const mayEndAt = (index: number): boolean =>
+    tokens[index]?.shape !== 'number' || claim(index) <= 1 || tokens[index].gap === '';
   const phrase = phraseAt(at);
   const subject = lexicon.exactSubjects.matchAt(tokens, at, mayEndAt);
   const semester = lexicon.semesters.matchAt(tokens, at, mayEndAt);
-  const isKnownWord = phrase !== null && tokens[at]?.shape === 'word' && tokens[at].word.length > 2 && phrase.value[0]?.type !== 'lab';
+  const isKnownWord =
+    phrase !== null &&
+    tokens[at]?.shape === 'word' &&
+    tokens[at].word.length > 2 &&
+    phrase.value[0]?.type !== 'lab';
   const loose = looseSubjectAt(lexicon.subjects, tokens, at, claim);
 
   return longest<Meaning[]>([
-    subject && { length: subject.length, value: [{ type: 'subject', names: subject.value, isWhole: true }] },
+    subject && {
+      length: subject.length,
+      value: [{ type: 'subject', names: subject.value, isWhole: true }],
+    },
     phrase,
     phrase?.value[0]?.type === 'roomLabel' ? numberedRoomAt(tokens, at, phrase.length) : null,
     semester && { length: semester.length, value: [{ type: 'semester', name: semester.value[0] }] },
@@ -105,19 +124,25 @@ export function scan(line: string, lexicon: Lexicon): Fact[] {
     const token = tokens[at];
     if (token && !readings.has(at)) {
       const phrase = lexicon.phrases.matchAt(tokens, at);
-      const yields = phrase?.length === 1 && token.shape === 'word' && yieldsToInitials(token, isShouted, lexicon);
+      const yields =
+        phrase?.length === 1 &&
+        token.shape === 'word' &&
+        yieldsToInitials(token, isShouted, lexicon);
       readings.set(at, yields ? null : phrase);
     }
     return readings.get(at) ?? null;
   };
 
   const facts: Fact[] = [];
-  for (let at = 0; at < tokens.length; ) {
+  for (let at = 0; at < tokens.length;) {
     const reading = readingAt(tokens, at, phraseAt, lexicon);
     const [meaning = { type: 'word' }, ...further] = reading?.value ?? [];
     const run = tokens.slice(at, at + (reading?.length ?? 1));
     const text = run.map((token, index) => (index > 0 ? token.gap : '') + token.text).join('');
-    facts.push({ ...meaning, text, gap: run[0]?.gap ?? '', word: joinWords(run) }, ...further.map(implied));
+    facts.push(
+      { ...meaning, text, gap: run[0]?.gap ?? '', word: joinWords(run) },
+      ...further.map(implied),
+    );
     at += run.length;
   }
   return facts;

@@ -20,7 +20,18 @@ interface Surroundings {
 /** Gives a fact another meaning in the light of what is around it, or null to leave it. */
 type Rule = (fact: Fact, around: Surroundings) => Meaning[] | null;
 
-const DATED = [...STATUSES, 'no', 'holiday', 'off', 'extra', 'move', 'drop', 'time', 'ask', 'schedule'] as const;
+const DATED = [
+  ...STATUSES,
+  'no',
+  'holiday',
+  'off',
+  'extra',
+  'move',
+  'drop',
+  'time',
+  'ask',
+  'schedule',
+] as const;
 
 const pairAsDateOrCount: Rule = (fact, { near, lineHas, lexicon }) => {
   if (!is(fact, 'pair')) return null;
@@ -33,7 +44,8 @@ const pairAsDateOrCount: Rule = (fact, { near, lineHas, lexicon }) => {
     (is(near(-1), 'attended', 'missed') && is(near(1), 'at', 'link', 'classes')) ||
     (is(near(-1), 'attended', 'missed') && is(near(2), 'classes')) ||
     (!isDate && lineHas('attended'));
-  if (readsAsCount && !year && !is(near(-1), 'on')) return [{ type: 'count', part: first, of: second }];
+  if (readsAsCount && !year && !is(near(-1), 'on'))
+    return [{ type: 'count', part: first, of: second }];
   // "Attended 5/6 maths" could be either.
   if (!year && first <= second && is(near(-1), 'attended')) return [{ type: 'doubt' }];
   return [isDate ? { type: 'day', day: { form: 'written', day, month, year } } : { type: 'doubt' }];
@@ -43,12 +55,18 @@ const pairAsDateOrCount: Rule = (fact, { near, lineHas, lexicon }) => {
 const numberAsListedDay: Rule = (fact, { near }) => {
   const dayOf = (other: Fact | undefined): number | undefined => {
     if (is(other, 'number')) return other.value;
-    return is(other, 'day') && other.day.form === 'written' && !other.day.month ? other.day.day : undefined;
+    return is(other, 'day') && other.day.form === 'written' && !other.day.month
+      ? other.day.day
+      : undefined;
   };
   const day = dayOf(fact);
   if (day === undefined) return null;
   for (const step of [1, -1]) {
-    for (let offset = step; Math.abs(offset) < 12 && is(near(offset), 'and', 'comma'); offset += 2 * step) {
+    for (
+      let offset = step;
+      Math.abs(offset) < 12 && is(near(offset), 'and', 'comma');
+      offset += 2 * step
+    ) {
       const other = near(offset + step);
       if (is(other, 'day') && other.day.form === 'written' && other.day.month) {
         return [{ type: 'day', day: { ...other.day, day, weekday: undefined } }];
@@ -66,26 +84,32 @@ function weekdaysIn(word: string): number[] {
 }
 
 const lettersAsWeekdays: Rule = (fact, { near, lineHas }) => {
-  const isWe = fact.word === 'we' && (is(near(-1), 'day') || is(near(-2), 'day') || is(near(1), 'time'));
+  const isWe =
+    fact.word === 'we' && (is(near(-1), 'day') || is(near(-2), 'day') || is(near(1), 'time'));
   if (!isWe && !is(fact, 'word', 'grade')) return null;
   if (!lineHas('time', 'minutes') && fact.word.length < 3) return null;
   if (is(near(-1), 'at', 'roomLabel') || (lineHas('day') && fact.word.length === 1)) return null;
   const next = near(1);
   if (is(next, 'word') && fact.word.length === 1 && weekdaysIn(next.word).length === 0) return null;
   const weekdays = weekdaysIn(fact.word) as Weekday[];
-  return weekdays.length > 0 ? weekdays.map((weekday) => ({ type: 'day', day: { form: 'weekday', weekday } })) : null;
+  return weekdays.length > 0
+    ? weekdays.map((weekday) => ({ type: 'day', day: { form: 'weekday', weekday } }))
+    : null;
 };
 
 /** A letter of the scale that is also a word, a number or a subject: "a", "I", "7", "C". */
 const wordAsGrade: Rule = (fact, { near, lineHas, lexicon }) => {
   const letter = lexicon.letters.get(fact.word);
   if (!letter || is(fact, 'grade') || is(near(-1), 'at', 'grade')) return null;
-  if (!lineHas('got', 'gradeWord') && lineHas(...DATED, 'day', 'target', 'newSubject', 'count')) return null;
+  if (!lineHas('got', 'gradeWord') && lineHas(...DATED, 'day', 'target', 'newSubject', 'count'))
+    return null;
 
   const next = near(1);
   const endsThere = !next || is(next, ...SEPARATORS, 'at', 'link', 'gradeWord', 'semester', 'dash');
-  const isArticle = fact.word === 'a' && (!isCapitalised(fact) || lexicon.letters.has(next?.word ?? ''));
-  const followsTitle = is(near(-1), 'subject', 'word', 'gradeWord') && is(next, 'credits', 'subject');
+  const isArticle =
+    fact.word === 'a' && (!isCapitalised(fact) || lexicon.letters.has(next?.word ?? ''));
+  const followsTitle =
+    is(near(-1), 'subject', 'word', 'gradeWord') && is(next, 'credits', 'subject');
   const leadsTitle = !isArticle && !is(fact, 'subject') && is(next, 'credits', 'subject', 'number');
   return endsThere || followsTitle || leadsTitle ? [{ type: 'grade', letter }] : null;
 };
@@ -93,47 +117,72 @@ const wordAsGrade: Rule = (fact, { near, lineHas, lexicon }) => {
 /** The C of "Programming in C" and of "missed C today". */
 const gradeAsName: Rule = (fact, { near, lineHas, lexicon }) => {
   if (!is(fact, 'grade')) return null;
-  const isAboutGrades = lineHas('got', 'gradeWord', 'credits') || !lineHas(...DATED, 'day', 'target', 'count', 'newSubject');
+  const isAboutGrades =
+    lineHas('got', 'gradeWord', 'credits') ||
+    !lineHas(...DATED, 'day', 'target', 'count', 'newSubject');
   if (isAboutGrades && !is(near(-1), 'at') && near(1)?.word !== '+') return null;
   if (/^\d/.test(fact.word)) return [{ type: 'number', value: Number(fact.word) }];
-  const names = lexicon.subjects.filter(({ words }) => words.includes(fact.word)).map(({ name }) => name);
+  const names = lexicon.subjects
+    .filter(({ words }) => words.includes(fact.word))
+    .map(({ name }) => name);
   return [names.length > 0 ? { type: 'subject', names, isWhole: false } : { type: 'word' }];
 };
 
 /** "Game Theory" and "Theory of Computation" are names, where "physics theory" is a lecture. */
 const cueAsName: Rule = (fact, { near }) => {
   const previous = near(-1);
-  const isName = fact.word === 'theory' && (is(previous, 'word') || (!is(previous, 'subject') && near(1)?.word === 'of'));
+  const isName =
+    fact.word === 'theory' &&
+    (is(previous, 'word') || (!is(previous, 'subject') && near(1)?.word === 'of'));
   const next = near(1);
-  const opensName = is(next, 'word') || next?.word === 'theory' || (is(next, 'subject') && is(fact, 'campus')) || (is(next, 'subject') && fact.word === 'general');
+  const opensName =
+    is(next, 'word') ||
+    next?.word === 'theory' ||
+    (is(next, 'subject') && is(fact, 'campus')) ||
+    (is(next, 'subject') && fact.word === 'general');
   return isName || (opensName && NAME_OPENERS.has(fact.word)) ? [{ type: 'word' }] : null;
 };
 
 /** The first word of "IT Workshop", and the last of "new subject Law and Order". */
 const capitalisedAsName: Rule = (fact, { near, lineHas }) => {
-  if (!is(fact, 'filler', 'doubt', 'attendance', 'add', 'free') || !isCapitalised(fact) || fact.word.length < 2) return null;
+  if (
+    !is(fact, 'filler', 'doubt', 'attendance', 'add', 'free') ||
+    !isCapitalised(fact) ||
+    fact.word.length < 2
+  )
+    return null;
   const [previous, next] = [near(-1), near(1)];
   const isShouted = (other: Fact): boolean => other.text === other.text.toUpperCase();
   const isInitials = isShouted(fact) && is(next, 'word') && !isShouted(next);
-  const isInName = lineHas('newSubject', 'credits') && is(previous, 'newSubject', 'word', 'and', 'link', 'at') && !isShouted(fact) && !/^(code|with|worth)$/.test(fact.word);
+  const isInName =
+    lineHas('newSubject', 'credits') &&
+    is(previous, 'newSubject', 'word', 'and', 'link', 'at') &&
+    !isShouted(fact) &&
+    !/^(code|with|worth)$/.test(fact.word);
   return isInitials || isInName ? [{ type: 'word' }] : null;
 };
 
 /** "Is tomorrow a holiday" asks, with or without its question mark. */
 const leadingVerbAsQuestion: Rule = (fact, { near }) => {
   const leads = !near(-1) && /^(is|are|was|were|does|did|will|has)$/.test(fact.word);
-  return leads && (is(near(1), 'day', 'subject', 'classes', 'campus') || /^(it|i|my|the|there)$/.test(near(1)?.word ?? '')) ? [{ type: 'ask' }] : null;
+  return leads &&
+    (is(near(1), 'day', 'subject', 'classes', 'campus') ||
+      /^(it|i|my|the|there)$/.test(near(1)?.word ?? ''))
+    ? [{ type: 'ask' }]
+    : null;
 };
 
 /** Leeway keeps no teachers, so "Dr Rao" is read and let go. */
 const teacherAsFiller: Rule = (fact, { near }) => {
-  const isTitle = (other: Fact | undefined): boolean => is(other, 'word', 'filler') && TEACHER_TITLES.has(other.word);
+  const isTitle = (other: Fact | undefined): boolean =>
+    is(other, 'word', 'filler') && TEACHER_TITLES.has(other.word);
   return is(fact, 'word') && (isTitle(fact) || isTitle(near(-1))) ? [{ type: 'filler' }] : null;
 };
 
 const butAsExcept: Rule = (fact, { near, lineHas }) => {
   const hasOwnVerb = [2, 3].some((offset) => is(near(offset), ...STATUSES));
-  const isException = is(fact, 'but') && lineHas('all', 'nothing') && is(near(1), 'subject', 'word') && !hasOwnVerb;
+  const isException =
+    is(fact, 'but') && lineHas('all', 'nothing') && is(near(1), 'subject', 'word') && !hasOwnVerb;
   return isException ? [{ type: 'except' }] : null;
 };
 
@@ -142,13 +191,17 @@ const gotAsFiller: Rule = (fact, { near, lineHas }) => {
   if (fact.word !== 'got') return null;
   if (is(near(1), ...STATUSES)) return [{ type: 'filler' }];
   const hasGrade = lineHas('grade') || [1, 2].some((offset) => near(offset)?.text === 'A');
-  return lineHas('day', 'time', 'next', 'count', ...STATUSES) && !hasGrade ? [{ type: 'filler' }] : null;
+  return lineHas('day', 'time', 'next', 'count', ...STATUSES) && !hasGrade
+    ? [{ type: 'filler' }]
+    : null;
 };
 
 const negativeAmount: Rule = (fact, { near }) => {
   const sign = near(-1);
   const isNegative = is(sign, 'dash') && sign.gap !== '' && fact.gap === '';
-  return isNegative && is(fact, 'number', 'percent', 'credits') ? [{ type: fact.type, value: -fact.value }] : null;
+  return isNegative && is(fact, 'number', 'percent', 'credits')
+    ? [{ type: fact.type, value: -fact.value }]
+    : null;
 };
 
 /** "Maths MA101" names one subject. */
@@ -157,8 +210,13 @@ const repeatedSubject: Rule = (fact, { near }) => {
   const previous = near(is(near(-1), 'dash') ? -2 : -1);
   const next = near(1);
   const narrows = (other: Fact | undefined): boolean =>
-    is(other, 'subject') && other.names.length === 1 && other.names.every((name) => fact.names.includes(name));
-  return narrows(previous) || (fact.names.length > 1 && narrows(next) && /\d/.test(next?.word ?? '')) ? [{ type: 'filler' }] : null;
+    is(other, 'subject') &&
+    other.names.length === 1 &&
+    other.names.every((name) => fact.names.includes(name));
+  return narrows(previous) ||
+    (fact.names.length > 1 && narrows(next) && /\d/.test(next?.word ?? ''))
+    ? [{ type: 'filler' }]
+    : null;
 };
 
 const RULES = [
@@ -177,12 +235,18 @@ const RULES = [
   repeatedSubject,
 ];
 
-function applyRules(facts: readonly Fact[], lineHas: Surroundings['lineHas'], lexicon: Lexicon): Fact[] {
+function applyRules(
+  facts: readonly Fact[],
+  lineHas: Surroundings['lineHas'],
+  lexicon: Lexicon,
+): Fact[] {
   const settled: Fact[] = [];
   facts.forEach((fact, index) => {
-    const near = (offset: number): Fact | undefined => (offset < 0 ? settled.at(offset) : facts[index + offset]);
+    const near = (offset: number): Fact | undefined =>
+      offset < 0 ? settled.at(offset) : facts[index + offset];
     const around = { near, lineHas, lexicon };
-    const [meaning, ...further] = RULES.reduce<Meaning[] | null>((found, rule) => found ?? rule(fact, around), null) ?? [];
+    const [meaning, ...further] =
+      RULES.reduce<Meaning[] | null>((found, rule) => found ?? rule(fact, around), null) ?? [];
     settled.push(meaning ? reread(fact, meaning) : fact, ...further.map(implied));
   });
   return settled;

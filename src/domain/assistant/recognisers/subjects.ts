@@ -22,7 +22,9 @@ const isNumeral = (word: string): boolean => /^\d/.test(word);
 
 export function subjectNames(subjects: ParseContext['subjects']): SubjectName[] {
   return subjects.map(({ name }) => {
-    const all = tokenise(name).filter(({ shape }) => shape !== 'sign').map(({ word }) => inDigits(word));
+    const all = tokenise(name)
+      .filter(({ shape }) => shape !== 'sign')
+      .map(({ word }) => inDigits(word));
     const words = all.filter((word) => !NAME_LINKS.has(word));
     const isSuffix = (word: string): boolean => isNumeral(word) || word.startsWith('lab');
     const stems = [words, all].map((run) => run.filter((word) => !isSuffix(word)));
@@ -34,11 +36,20 @@ export function subjectNames(subjects: ParseContext['subjects']): SubjectName[] 
 function isAcronym(typed: string, [word, ...others]: readonly string[]): boolean {
   if (word === undefined) return typed === '';
   if (typed[0] !== word[0]) return false;
-  for (let length = 1; length <= word.length && typed[length - 1] === word[length - 1]; length += 1) {
+  for (
+    let length = 1;
+    length <= word.length && typed[length - 1] === word[length - 1];
+    length += 1
+  ) {
     if (isAcronym(typed.slice(length), others)) return true;
   }
   const inner = typed.charAt(1);
-  return others.length > 0 && /[^aeiou]/.test(inner) && word.includes(inner, 2) && isAcronym(typed.slice(2), others);
+  return (
+    others.length > 0 &&
+    /[^aeiou]/.test(inner) &&
+    word.includes(inner, 2) &&
+    isAcronym(typed.slice(2), others)
+  );
 }
 
 function isShortFor(typed: string, word: string): boolean {
@@ -69,7 +80,12 @@ function wordsInAcronym(typed: string, { spellings }: SubjectName): number {
 type Claim = (at: number) => number;
 
 /** Follows the typed words through the name's, in order, for as long as they fit. */
-function fitAt(subject: SubjectName, tokens: readonly Token[], start: number, claim: Claim): Match<number> | null {
+function fitAt(
+  subject: SubjectName,
+  tokens: readonly Token[],
+  start: number,
+  claim: Claim,
+): Match<number> | null {
   const { words } = subject;
   let next = claim(start) > 0 ? 0 : wordsInAcronym(tokens[start]?.word ?? '', subject);
   let end = next > 0 ? start + 1 : start;
@@ -86,9 +102,13 @@ function fitAt(subject: SubjectName, tokens: readonly Token[], start: number, cl
     if (isNumeral(typed) && (at === start || claim(at) > 1)) break;
     const isFree = claim(at) === 0 && !isNumeral(typed);
     const fits = (word: string): boolean =>
-      word === typed || ((isFree || typed === 'lab') && (isShortFor(typed, word) || isLongFor(typed, word) || isMisspelt(typed, word)));
+      word === typed ||
+      ((isFree || typed === 'lab') &&
+        (isShortFor(typed, word) || isLongFor(typed, word) || isMisspelt(typed, word)));
     const from = next;
-    const found = words.findIndex((word, index) => index >= from && word[0] === typed[0] && fits(word));
+    const found = words.findIndex(
+      (word, index) => index >= from && word[0] === typed[0] && fits(word),
+    );
     const word = words[found];
     if (word === undefined) break;
 
@@ -106,7 +126,12 @@ function fitAt(subject: SubjectName, tokens: readonly Token[], start: number, cl
 }
 
 /** Subjects named by initials, by the start of some of their words, or with a small typo. */
-export function looseSubjectAt(subjects: readonly SubjectName[], tokens: readonly Token[], start: number, claim: Claim): Match<Meaning[]> | null {
+export function looseSubjectAt(
+  subjects: readonly SubjectName[],
+  tokens: readonly Token[],
+  start: number,
+  claim: Claim,
+): Match<Meaning[]> | null {
   if (tokens[start]?.shape !== 'word') return null;
   const fits = subjects
     .flatMap((subject) => {
@@ -117,8 +142,13 @@ export function looseSubjectAt(subjects: readonly SubjectName[], tokens: readonl
   const [best] = fits;
   if (!best) return null;
 
-  const names = fits.filter(({ length, value }) => length === best.length && value === best.value).map(({ name }) => name);
-  return { length: best.length, value: [{ type: 'subject', names, isWhole: best.value === FIT.whole }] };
+  const names = fits
+    .filter(({ length, value }) => length === best.length && value === best.value)
+    .map(({ name }) => name);
+  return {
+    length: best.length,
+    value: [{ type: 'subject', names, isWhole: best.value === FIT.whole }],
+  };
 }
 
 /** Whether a word is exactly some subject's initials. */
@@ -126,7 +156,10 @@ export function isInitials(subjects: readonly SubjectName[], typed: string): boo
   return subjects.some(({ spellings }) =>
     spellings.some((words) => {
       const isPlural = words.length > 2 && typed.length === words.length + 1 && typed.endsWith('s');
-      return (isPlural || words.length === typed.length) && words.every((word, index) => word[0] === typed[index]);
+      return (
+        (isPlural || words.length === typed.length) &&
+        words.every((word, index) => word[0] === typed[index])
+      );
     }),
   );
 }

@@ -23,11 +23,19 @@ function timeIn(got: Captured, suffix = ''): SpokenTime {
 }
 
 const single = (got: Captured): Meaning[] => [{ type: 'time', start: timeIn(got) }];
-const span = (got: Captured): Meaning[] => [{ type: 'time', start: timeIn(got), end: timeIn(got, '2') }];
+const span = (got: Captured): Meaning[] => [
+  { type: 'time', start: timeIn(got), end: timeIn(got, '2') },
+];
 const lasting = (minutes: number): Meaning[] => [{ type: 'minutes', value: Math.round(minutes) }];
 
 /** These are times wherever they stand. A bare number is one only in a range or after "at". */
-const CLEAR_TIMES = ['{clock} {half}', '{clock} ~{letter} !{whole}', '{clock} oclock {half}?', '{exact} hrs|h?', 'noon|midday'];
+const CLEAR_TIMES = [
+  '{clock} {half}',
+  '{clock} ~{letter} !{whole}',
+  '{clock} oclock {half}?',
+  '{exact} hrs|h?',
+  'noon|midday',
+];
 const RANGE_ENDS = [...CLEAR_TIMES, '{clock} hrs?', '{clock} ~h ~{minute}?'];
 const asEnd = (pattern: string): string => pattern.replaceAll('}', '2}');
 
@@ -35,13 +43,22 @@ const HOURS = 'h|hr|hrs|hour|hours';
 const MINUTES = 'm|min|mins|minute|minutes';
 
 export const TIME_ROWS: PhraseRow[] = [
-  ...CLEAR_TIMES.filter((time) => !time.includes('letter')).map((time): PhraseRow => [time, single]),
+  ...CLEAR_TIMES.filter((time) => !time.includes('letter')).map((time): PhraseRow => [
+    time,
+    single,
+  ]),
   ['{hour} ~{letter}', single],
   ['half past {hour} {half}?', (got) => [{ type: 'time', start: { ...timeIn(got), minute: 30 } }]],
-  ['quarter past {hour} {half}?', (got) => [{ type: 'time', start: { ...timeIn(got), minute: 15 } }]],
+  [
+    'quarter past {hour} {half}?',
+    (got) => [{ type: 'time', start: { ...timeIn(got), minute: 15 } }],
+  ],
   ['{clock} hrs|h', (got) => (/^\d{4}$/.test(got('clock')) ? single(got) : null)],
   ...RANGE_ENDS.flatMap((start) =>
-    RANGE_ENDS.map((end): PhraseRow => [`${start} -|to|till|til|until|> ~-|>? ${asEnd(end)}`, span]),
+    RANGE_ENDS.map((end): PhraseRow => [
+      `${start} -|to|till|til|until|> ~-|>? ${asEnd(end)}`,
+      span,
+    ]),
   ),
   ['between {clock} {half}? and|&|-|to {clock2} {half2}? !{month}', span],
   ['{exact} {half}? ,|;? {exact2} {half2}? !-|to', span],
@@ -50,7 +67,10 @@ export const TIME_ROWS: PhraseRow[] = [
   [`{number} -? ${MINUTES}`, (got) => lasting(Number(got('number')))],
   [`{number} -? ${HOURS}`, (got) => lasting(Number(got('number')) * 60)],
   ...[`{whole} ${HOURS} and? {whole2} ${MINUTES}`, `{whole} ~${HOURS} ~{whole2}`].map(
-    (pattern): PhraseRow => [pattern, (got) => lasting(Number(got('whole')) * 60 + Number(got('whole2')))],
+    (pattern): PhraseRow => [
+      pattern,
+      (got) => lasting(Number(got('whole')) * 60 + Number(got('whole2'))),
+    ],
   ),
   [`{whole} and a? half ${HOURS}`, (got) => lasting(Number(got('whole')) * 60 + 30)],
   ['an|a|one hour|hr and a? half', () => lasting(90)],

@@ -62,7 +62,13 @@ function compileStep(source: string): Step {
   const accepted = name
     ? PLACEHOLDERS[name.replace(/\d$/, '')]
     : { words: new Map(body.split('|').map((word) => [word, word])) };
-  return { ...accepted, name, isOptional: suffix === '?', mustTouch: prefix === '~', isForbidden: prefix === '!' };
+  return {
+    ...accepted,
+    name,
+    isOptional: suffix === '?',
+    mustTouch: prefix === '~',
+    isForbidden: prefix === '!',
+  };
 }
 
 function valueAt(step: Step, token: Token | undefined): string | number | undefined {
@@ -76,7 +82,11 @@ interface CompiledRow<T> {
   read: PatternRow<T>[1];
 }
 
-function matchRow<T>({ steps, read }: CompiledRow<T>, tokens: readonly Token[], start: number): Match<T> | null {
+function matchRow<T>(
+  { steps, read }: CompiledRow<T>,
+  tokens: readonly Token[],
+  start: number,
+): Match<T> | null {
   const captured: Record<string, string | number> = {};
   let at = start;
   for (const step of steps) {
@@ -95,7 +105,10 @@ function matchRow<T>({ steps, read }: CompiledRow<T>, tokens: readonly Token[], 
 
 /** The first of the longest. */
 export function longest<T>(matches: readonly (Match<T> | null)[]): Match<T> | null {
-  return matches.reduce((best, match) => (match && match.length > (best?.length ?? 0) ? match : best), null);
+  return matches.reduce(
+    (best, match) => (match && match.length > (best?.length ?? 0) ? match : best),
+    null,
+  );
 }
 
 const ANY_NUMBER = '0';
@@ -122,7 +135,8 @@ export class PatternTable<T> {
 
   matchAt(tokens: readonly Token[], start: number): Match<T> | null {
     const token = tokens[start];
-    const rows = token && this.rowsByFirstWord.get(token.shape === 'number' ? ANY_NUMBER : token.word);
+    const rows =
+      token && this.rowsByFirstWord.get(token.shape === 'number' ? ANY_NUMBER : token.word);
     return rows ? longest(rows.map((row) => matchRow(row, tokens, start))) : null;
   }
 }

@@ -32,7 +32,9 @@ const SAME_SIGNS: Partial<Record<string, string>> = {
 
 function fold(word: string): string {
   const lower = word.toLowerCase();
-  return /^[a-z]+$/.test(lower) ? lower : lower.normalize('NFD').replace(/[\u0300-\u036f'’`.&]/g, '');
+  return /^[a-z]+$/.test(lower)
+    ? lower
+    : lower.normalize('NFD').replace(/[\u0300-\u036f'’`.&]/g, '');
 }
 
 function isAbbreviation({ word }: Token): boolean {
@@ -51,7 +53,8 @@ export function tokenise(line: string): Token[] {
 
     const gap = previous ? line.slice(end, match.index) : ' ';
     if (letters) tokens.push({ text, gap, shape: 'word', word: fold(text) });
-    else tokens.push({ text, gap, shape: digits ? 'number' : 'sign', word: SAME_SIGNS[text] ?? text });
+    else
+      tokens.push({ text, gap, shape: digits ? 'number' : 'sign', word: SAME_SIGNS[text] ?? text });
     end = match.index + text.length;
   }
   return tokens;

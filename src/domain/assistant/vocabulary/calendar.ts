@@ -31,8 +31,12 @@ export const MONTH_WORDS = numbered([
   'december dec',
 ]);
 
-export const NUMBER_WORDS = numbered('one two three four five six seven eight nine ten eleven twelve'.split(' '));
+export const NUMBER_WORDS = numbered(
+  'one two three four five six seven eight nine ten eleven twelve'.split(' '),
+);
 
-export const ORDINAL_WORDS = numbered('first second third fourth fifth sixth seventh eighth ninth tenth'.split(' '));
+export const ORDINAL_WORDS = numbered(
+  'first second third fourth fifth sixth seventh eighth ninth tenth'.split(' '),
+);
 
 export const ROMAN_NUMERALS = numbered('i ii iii iv v vi vii viii ix x'.split(' '));

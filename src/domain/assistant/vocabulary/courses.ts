@@ -2,7 +2,9 @@
 export const NAME_LINKS = new Set('and & of to in for the with on de la et und'.split(' '));
 
 /** Words with a meaning of their own that also open names: "Set Theory", "General Chemistry". */
-export const NAME_OPENERS = new Set('general college university special set first current total global early study'.split(' '));
+export const NAME_OPENERS = new Set(
+  'general college university special set first current total global early study'.split(' '),
+);
 
 /** Short forms that are no prefix of the word that they stand for. */
 export const SHORT_FORMS = new Map([
@@ -51,5 +53,7 @@ export const COURSE_WORDS = new Set(
   pharmacology philology philosophy physical physics physiology political politics practice
   probability processing programming psychiatry psychology python quantum robotics science security
   signal signals skills social sociology software spanish statics statistics structural structures
-  studies systems technical theology theoretical theory thermodynamics workshop writing zoology`.split(/\s+/),
+  studies systems technical theology theoretical theory thermodynamics workshop writing zoology`.split(
+    /\s+/,
+  ),
 );

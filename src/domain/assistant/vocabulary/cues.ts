@@ -51,7 +51,12 @@ export const CUE_PHRASES = {
     'on|took|take leave',
     'medical certificate|exemption',
   ],
-  not: ['not|didnt|dint|didn|couldnt|wasnt|werent', 'did|could not', 'unable|failed|forgot to', 'wasnt able to'],
+  not: [
+    'not|didnt|dint|didn|couldnt|wasnt|werent',
+    'did|could not',
+    'unable|failed|forgot to',
+    'wasnt able to',
+  ],
   no: ['no', 'dont|wont have'],
   nothing: ['nothing|none'],
   all: [
@@ -68,7 +73,11 @@ export const CUE_PHRASES = {
   lab: ['lab|labs|laboratory|practical|practicals|prac|pracs|pract'],
   tutorial: ['tutorial|tutorials|tut|tuts|tute|tutes|recitation|seminar'],
 
-  extra: ['extra|additional|makeup|special|remedial|compensatory|replacement|xtra', 'make|catch -? up', 'one -? off'],
+  extra: [
+    'extra|additional|makeup|special|remedial|compensatory|replacement|xtra',
+    'make|catch -? up',
+    'one -? off',
+  ],
   move: [
     'move|moved|moves|moving|shift|shifted|reschedule|rescheduled|resched',
     'postpone|postponed|prepone|preponed',
@@ -97,7 +106,14 @@ export const CUE_PHRASES = {
   set: ['set|change|make|update|raise|lower|increase|reduce|decrease|bump', 'should be'],
   atLeast: ['at least', 'atleast|above|reach|hit'],
   overall: ['overall|default|global|total|current|currently|cumulative|general'],
-  soFar: ['so far', 'sofar|already', 'till|until|upto|to now|date', 'up to now', 'as of now', 'opening|starting count|balance'],
+  soFar: [
+    'so far',
+    'sofar|already',
+    'till|until|upto|to now|date',
+    'up to now',
+    'as of now',
+    'opening|starting count|balance',
+  ],
   withToday: ['including|incl|counting today'],
 
   ask: [
@@ -191,7 +207,9 @@ export const CORRECTED_WORDS = (
 
 /** Real words that lie one slip away from those above. */
 export const UNCORRECTED_WORDS = new Set(
-  'messed misses misled mossed slipped shipped sipped banked bucked bunker expect excerpt toady lecturer'.split(' '),
+  'messed misses misled mossed slipped shipped sipped banked bucked bunker expect excerpt toady lecturer'.split(
+    ' ',
+  ),
 );
 
 /** A full stop after these ends no sentence. */

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { Stack } from '../../components/UI/Layout';
+import { useAssistantStore } from '../../state/assistant';
+import { Composer } from './components/Composer';
+import { Sheet } from './components/Sheet';
+
+/** Lays the assistant's sheet over the tabs. An editor that it offers opens on top of both. */
+export function AssistantHost({ children }: { children: ReactNode }): ReactNode {
+  const tab = useAssistantStore((state) => state.openOver);
+  const close = useAssistantStore((state) => state.close);
+  return (
+    <>
+      <Stack gap={0} grow aria-hidden={tab !== null}>
+        {children}
+      </Stack>
+      {tab && (
+        <Sheet label="Assistant" onClose={close}>
+          <Composer tab={tab} />
+        </Sheet>
+      )}
+    </>
+  );
+}
