@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GUTTER } from '../constants/theme';
+import { AssistantButton } from './AssistantButton';
 import { SyncBadge } from './Sync/SyncBadge';
 import { Inline, Stack } from './UI/Layout';
 import { ScreenBody } from './UI/ScreenBody';
@@ -33,6 +34,7 @@ export function TabScreen({ title, subtitle, actions, chips, ...body }: Props): 
             </Inline>
           </Stack>
           {actions}
+          <AssistantButton />
         </Inline>
         <Inline wrap style={styles.tight}>
           {chips}
