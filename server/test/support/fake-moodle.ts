@@ -79,7 +79,7 @@ function answer(site, { path, query, cookie, call }) {
 }
 
 /** A small Moodle on a loopback port. Tests set what it holds with `serve`. */
-export async function startFakeMoodle() {
+export async function startFakeMoodle(port = 0) {
   const requests = [];
   let site;
   /** `intercept` may give a reply of its own for a request, or just hold it up. */
@@ -104,7 +104,7 @@ export async function startFakeMoodle() {
       .catch(() => ({ status: 404 }));
     outgoing.writeHead(reply.status ?? 200, reply.headers).end(reply.body);
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  await once(server.listen(port, '127.0.0.1'), 'listening');
 
   const url = `http://127.0.0.1:${server.address().port}`;
   return {

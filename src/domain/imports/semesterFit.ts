@@ -1,17 +1,19 @@
-import { addDays } from '@leeway/protocol/dates';
+import { addDays, dayNumber } from '@leeway/protocol/dates';
 import type { DateRange, LocalDate } from '@leeway/protocol/dates';
 import { recurrenceDates } from '@leeway/protocol/recurrence';
 import type { ImportJob } from '../../types/imports';
 import { groupBy } from '../../utils/collections';
+import { MAX_SEMESTER_DAYS } from '../records/schemas';
 import { isWithin, semesterRange } from '../schedule/ranges';
 import { ticked } from './ticked';
 import type { Ticks } from './ticked';
 
-const ALL_TIME: DateRange = { from: '0000-01-01', until: '9999-12-31' };
-
-/** How far the semester can grow before it reaches the student's previous or next one. */
+/** How far the semester can grow before it is too long, or reaches the previous or next one. */
 export function roomToGrow({ timetable: { semester }, semesters }: ImportJob): DateRange {
-  let { from, until } = ALL_TIME;
+  const length = dayNumber(semester.endDate) - dayNumber(semester.startDate);
+  const eachWay = Math.floor((MAX_SEMESTER_DAYS - length) / 2);
+  let from = addDays(semester.startDate, -eachWay);
+  let until = addDays(semester.endDate, eachWay);
   for (const { startDate, endDate } of semesters) {
     if (startDate < semester.startDate && endDate >= from) from = addDays(endDate, 1);
     if (endDate > semester.endDate && startDate <= until) until = addDays(startDate, -1);
