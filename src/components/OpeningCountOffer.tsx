@@ -10,15 +10,15 @@ import { Button } from './UI/Button';
 import { Stack } from './UI/Layout';
 import { Notice } from './UI/Notice';
 
-/** For subjects that were under way before counting began. With none, it shows `otherwise`. */
-export function OpeningCountOffer({ otherwise }: { otherwise?: ReactNode }): ReactNode {
+/** For subjects that were under way before counting began. */
+export function OpeningCountOffer(): ReactNode {
   const navigation = useNavigation();
   const save = useSave();
   const today = useToday();
   const semester = useRecordsStore((state) => timetableInView(state).semester);
   const late = useStandings().filter((standing) => startedLate(standing, semester, today));
   const [first] = late;
-  if (!first) return otherwise;
+  if (!first) return null;
 
   const only = late.length === 1 ? first.subject : undefined;
   return (

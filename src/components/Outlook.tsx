@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Standing } from '../domain/attendance/standing';
 import { kindWarnings, outOfReachText, termLine } from '../domain/attendance/wording';
-import { formatDate } from '../utils/format';
 import type { Look } from './Marking/looks';
 import { Icon } from './UI/Icon';
 import { Inline } from './UI/Layout';
@@ -13,10 +12,9 @@ interface Remark extends Look {
 
 /** What the forecast line leaves unsaid: the end of term, and any kind of class that lags. */
 export function outlookOf(standing: Standing): Remark[] {
-  const term = termLine(standing, (date) => formatDate(date, 'withWeekday'));
   const remarks: (Look & { text: string | null })[] = [
     { text: outOfReachText(standing), tone: 'red', icon: 'alert-circle-outline' },
-    { text: term, tone: 'grey', icon: 'flag-outline' },
+    { text: termLine(standing), tone: 'grey', icon: 'flag-outline' },
     ...kindWarnings(standing).map(
       (text) => ({ text, tone: 'amber', icon: 'warning-outline' }) as const,
     ),

@@ -15,9 +15,9 @@ export const STATUS_ICONS: Record<AttendanceStatus, IconName> = {
   grey: 'remove-circle',
 };
 
-export function StatusBadge({ figure, size = 32 }: { figure: Figure; size?: number }): ReactNode {
+export function StatusBadge({ figure, size = 36 }: { figure: Figure; size?: number }): ReactNode {
   const { status } = figure.forecast;
-  const backgroundColor = usePalette()[status];
+  const backgroundColor = usePalette().tint[status];
   return (
     <View
       accessible
@@ -25,7 +25,7 @@ export function StatusBadge({ figure, size = 32 }: { figure: Figure; size?: numb
       aria-label={statusText(figure)}
       style={[styles.badge, { width: size, height: size, backgroundColor }]}
     >
-      <Icon name={STATUS_ICONS[status]} size={size * 0.56} color="onTone" />
+      <Icon name={STATUS_ICONS[status]} size={size * 0.62} color={status} />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { noteRule } from '../../domain/attendance/marking';
-import { MARK_OPTIONS, portalWordOf, whenText } from '../../domain/attendance/wording';
+import { portalWordOf, whenText } from '../../domain/attendance/wording';
 import type { RegisterEntry } from '../../domain/attendance/register';
 import { EXCUSED_QUESTION, useExcusedPolicy } from '../../hooks/useExcusedPolicy';
 import { useFormatTime } from '../../hooks/useFormatTime';
@@ -13,6 +13,7 @@ import { ChipGroup } from '../UI/ChipGroup';
 import { Field } from '../UI/Field';
 import { Notice } from '../UI/Notice';
 import { TextField } from '../UI/TextField';
+import { MarkChoice } from './MarkChoice';
 
 interface Props {
   entry: RegisterEntry;
@@ -63,12 +64,7 @@ export function MarkDialog({ entry, subjectName, onClose }: Props): ReactNode {
         />
       )}
       <Field label="Your mark" error={hasTried && !status ? 'Choose a mark.' : undefined}>
-        <ChipGroup
-          label="Your mark"
-          options={MARK_OPTIONS}
-          selected={status}
-          onSelect={setStatus}
-        />
+        <MarkChoice label="Your mark" selected={status} onSelect={setStatus} />
       </Field>
       {asksPolicy && (
         <Field

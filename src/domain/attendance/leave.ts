@@ -23,6 +23,8 @@ export interface Absence {
   before: Figure;
   after: Figure;
   verdict: Verdict;
+  /** The target is out of reach even without this absence. */
+  wasOutOfReach: boolean;
 }
 
 export interface LeavePlan {
@@ -46,7 +48,7 @@ function verdictOn(after: Tally, later: readonly RegisterEntry[], targetPct: num
 }
 
 function absenceFrom(
-  { subject, tally, targetPct }: Standing,
+  { subject, tally, targetPct, term }: Standing,
   { earlier, missed, later }: Record<'earlier' | 'missed' | 'later', RegisterEntry[]>,
 ): Absence {
   const before = whatIf(tally, { attend: unitsOf(earlier) });
@@ -58,6 +60,7 @@ function absenceFrom(
     before: figureOf(before, targetPct),
     after: figureOf(after, targetPct),
     verdict: verdictOn(after, later, targetPct),
+    wasOutOfReach: term?.outOfReach ?? false,
   };
 }
 

@@ -11,7 +11,9 @@ import type { Figure, Standing } from './standing';
 import { meetsTarget } from './tally';
 import type { Tally } from './tally';
 
-type FormatDate = (date: LocalDate) => string;
+function shortDate(date: LocalDate): string {
+  return formatDate(date, 'short');
+}
 
 export const MARK_LABELS: Record<MarkStatus, string> = {
   attended: 'Attended',
@@ -119,35 +121,34 @@ export function unitNotes({ upcoming, entries }: Standing): string[] {
 /** "Can miss 2", "Attend next 10" or "Can miss 2; a lab counts as 3". */
 export function forecastLine(standing: Standing): string {
   const { forecast } = standing;
-  const hasNumber = forecast.canMiss + forecast.mustAttend > 0;
+  const hasNumber = forecast.status !== 'grey' && !forecast.unreachable;
   return [forecastText(forecast), ...(hasNumber ? unitNotes(standing) : [])].join('; ');
 }
 
-export function verdictText(verdict: Verdict, formatDate: FormatDate): string {
-  if (verdict.kind === 'recovers') return `Dips, and recovers by ${formatDate(verdict.by)}`;
+export function verdictText(verdict: Verdict, dateText = shortDate): string {
+  if (verdict.kind === 'recovers') return `Dips, and recovers by ${dateText(verdict.by)}`;
   return verdict.kind === 'safe' ? 'Safe' : 'Cannot recover';
 }
 
 /** What skipping one class does, in a line for its card. */
-export function skipText({ after, earlier, verdict }: Absence, formatDate: FormatDate): string {
+export function skipText({ after, earlier, verdict }: Absence, dateText = shortDate): string {
   const result = `${earlier.length > 0 ? 'Skip only this' : 'Skip it'}: ${percentText(after)}`;
-  if (verdict.kind === 'recovers') return `${result}, under target until ${formatDate(verdict.by)}`;
+  if (verdict.kind === 'recovers') return `${result}, under target until ${dateText(verdict.by)}`;
   return `${result}, ${verdict.kind === 'safe' ? 'still on target' : 'and you cannot recover'}`;
 }
 
 /** Null unless attending every class left would still end under the target. */
 export function outOfReachText({ term, targetPct }: Standing): string | null {
   if (!term?.outOfReach) return null;
-  if (term.unitsLeft === 0) return 'Out of reach: no classes are left';
-  return `Out of reach this semester: ${percentText({ tally: term.best, targetPct })} at best`;
+  if (term.unitsLeft === 0) return 'Target out of reach: no classes are left';
+  return `Target out of reach: ${percentText({ tally: term.best, targetPct })} at best`;
 }
 
 /** The rest of the semester in a line. Null if nothing is left, or the target is out of reach. */
-export function termLine({ term }: Standing, formatDate: FormatDate): string | null {
+export function termLine({ term }: Standing): string | null {
   if (!term || term.unitsLeft === 0 || term.outOfReach) return null;
-  if (term.backOnTarget) return `Back on target by ${formatDate(term.backOnTarget)}`;
-  if (term.allowance === 0) return `None to spare of the ${term.unitsLeft} left this term`;
-  return `${term.allowance} to spare of the ${term.unitsLeft} left this term`;
+  if (term.backOnTarget) return `Back on target by ${formatDate(term.backOnTarget, 'withWeekday')}`;
+  return `Over the term: can miss ${term.allowance} of ${term.unitsLeft} left`;
 }
 
 /** Some colleges judge lectures, labs and tutorials each alone. */

@@ -12,7 +12,7 @@ import type { ScreenProps } from '../../types/navigation';
 import type { Change } from '../../types/records';
 import { CountCard } from './components/CountCard';
 import { CountedUpTo } from './components/CountedUpTo';
-import { openingFormRules, openingFormValues, planOpeningCounts } from './openingForm';
+import { emptyOpeningForm, openingFormRules, planOpeningCounts } from './openingForm';
 
 /** For one subject or, with none named, for all of them at once. */
 export function OpeningCountScreen({ navigation, route }: ScreenProps<'OpeningCount'>): ReactNode {
@@ -31,7 +31,7 @@ export function OpeningCountScreen({ navigation, route }: ScreenProps<'OpeningCo
 
   const { form, submit, isSubmitting, unguarded } = useEditorForm({
     schema: openingFormRules,
-    defaultValues: openingFormValues(subjects, only?.opening ?? null, today),
+    defaultValues: emptyOpeningForm(subjects, today),
     onSubmit: (values) => saveAndLeave(planOpeningCounts(subjects, values), 'Opening count saved'),
   });
 

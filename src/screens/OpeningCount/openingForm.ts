@@ -4,11 +4,11 @@ import type { Control } from 'react-hook-form';
 import * as z from 'zod/mini';
 import { openingCountRules } from '../../domain/attendance/opening';
 import { patch } from '../../domain/records/changes';
-import type { Change, OpeningCount, Subject } from '../../types/records';
+import type { Change, Subject } from '../../types/records';
 import { parseTypedNumber } from '../../utils/typedNumber';
 
 /** A subject with both fields empty is left as it is. */
-const countRow = z.pipe(
+export const countRowRules = z.pipe(
   z.pipe(
     z.object({ attended: z.string(), held: z.string() }),
     z.transform(({ attended, held }) =>
@@ -20,28 +20,21 @@ const countRow = z.pipe(
   z.nullable(openingCountRules),
 );
 
-export const openingFormRules = z.object({ asOf: z.iso.date(), counts: z.array(countRow) }).check(
-  z.refine(({ counts }) => counts.some((count) => count !== null), {
-    path: ['counts', 0, 'attended'],
-    error: 'Enter the classes that you attended.',
-  }),
-);
+export const openingFormRules = z
+  .object({ asOf: z.iso.date(), counts: z.array(countRowRules) })
+  .check(
+    z.refine(({ counts }) => counts.some((count) => count !== null), {
+      path: ['counts', 0, 'attended'],
+      error: 'Enter the classes that you attended.',
+    }),
+  );
 
 type Typed = z.input<typeof openingFormRules>;
 type Checked = z.output<typeof openingFormRules>;
 export type OpeningControl = Control<Typed, unknown, Checked>;
 
-export function openingFormValues(
-  subjects: readonly Subject[],
-  edited: OpeningCount | null,
-  today: LocalDate,
-): Typed {
-  if (!edited)
-    return { asOf: addDays(today, -1), counts: subjects.map(() => ({ attended: '', held: '' })) };
-  return {
-    asOf: edited.asOf,
-    counts: [{ attended: String(edited.attended), held: String(edited.held) }],
-  };
+export function emptyOpeningForm(subjects: readonly Subject[], today: LocalDate): Typed {
+  return { asOf: addDays(today, -1), counts: subjects.map(() => ({ attended: '', held: '' })) };
 }
 
 export function planOpeningCounts(

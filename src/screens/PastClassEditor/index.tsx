@@ -3,14 +3,15 @@ import { Controller, useWatch } from 'react-hook-form';
 import { FormChips } from '../../components/Form/FormChips';
 import { FormPicker } from '../../components/Form/FormPicker';
 import { FormText } from '../../components/Form/FormText';
+import { MarkChoice } from '../../components/Marking/MarkChoice';
 import { Button } from '../../components/UI/Button';
 import { Disclosure } from '../../components/UI/Disclosure';
+import { Field } from '../../components/UI/Field';
 import { Notice } from '../../components/UI/Notice';
 import { Screen } from '../../components/UI/Screen';
 import { Stepper } from '../../components/UI/Stepper';
 import { KIND_OPTIONS } from '../../constants/classKinds';
 import { ANOTHER_CLASS, classesThatDay } from '../../domain/attendance/pastClass';
-import { MARK_OPTIONS } from '../../domain/attendance/wording';
 import { MAX_UNITS } from '../../domain/schedule/rules';
 import { useTimetable } from '../../state/records';
 import type { ScreenProps } from '../../types/navigation';
@@ -70,7 +71,15 @@ export function PastClassEditorScreen({
         />
       )}
       {others.length > 0 && <WhichClass control={control} entries={others} />}
-      <FormChips control={control} name="status" label="Mark" options={MARK_OPTIONS} />
+      <Field label="Your mark">
+        <Controller
+          control={control}
+          name="status"
+          render={({ field }) => (
+            <MarkChoice label="Your mark" selected={field.value} onSelect={field.onChange} />
+          )}
+        />
+      </Field>
       {isNewClass && (
         <FormPicker
           control={control}

@@ -29,7 +29,7 @@ describe('the end of term', () => {
   test('5 of 10 with 6 left: Attend next 10, out of reach, best 68.8%', () => {
     const standing = starting(5, 10, tuesdays(6));
     expect(forecastLine(standing)).toBe('Attend next 10');
-    expect(outOfReachText(standing)).toBe('Out of reach this semester: 68.8% at best');
+    expect(outOfReachText(standing)).toBe('Target out of reach: 68.8% at best');
     expect(standing.term.backOnTarget).toBeNull();
   });
 
@@ -68,9 +68,9 @@ describe('leave', () => {
   test('each class answers for its own units', () => {
     const lineFor = (units) => {
       const standing = starting(9, 10, [physicsSlot({ units })]);
-      return skipText(skipEffect(standing, standing.upcoming[0]), (date) => date);
+      return skipText(skipEffect(standing, standing.upcoming[0]));
     };
     expect(lineFor(1)).toBe('Skip it: 81.8%, still on target');
-    expect(lineFor(3)).toBe('Skip it: 69.2%, under target until 2027-01-19');
+    expect(lineFor(3)).toBe('Skip it: 69.2%, under target until 19 Jan');
   });
 });

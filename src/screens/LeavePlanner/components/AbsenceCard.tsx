@@ -10,13 +10,13 @@ import { Text } from '../../../components/UI/Text';
 import { unitsOf } from '../../../domain/attendance/counting';
 import type { Absence } from '../../../domain/attendance/leave';
 import { percentText, tallyText, verdictText } from '../../../domain/attendance/wording';
-import { formatDate, plural } from '../../../utils/format';
+import { plural } from '../../../utils/format';
 
 export function AbsenceCard({ absence }: { absence: Absence }): ReactNode {
-  const { subject, missed, before, after, verdict } = absence;
+  const { subject, missed, before, after, verdict, wasOutOfReach } = absence;
   const units = unitsOf(missed);
   const cost = `You miss ${plural(missed.length, 'class')}${units > missed.length ? `, counting as ${units}` : ''}`;
-  const outcome = verdictText(verdict, (date) => formatDate(date, 'short'));
+  const outcome = wasOutOfReach ? 'The target is out of reach already' : verdictText(verdict);
 
   return (
     <Card

@@ -42,7 +42,7 @@ export function VerdictCard({ leave, plan }: { leave: DateRange; plan: LeavePlan
         <Inline>
           <Icon name={icon} size={24} color={tone} />
           <Text variant="figure" color={tone}>
-            {verdictText(plan.verdict, (date) => formatDate(date, 'short'))}
+            {verdictText(plan.verdict)}
           </Text>
         </Inline>
         <Text variant="detail">{explain(plan)}</Text>

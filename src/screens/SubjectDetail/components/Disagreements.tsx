@@ -34,12 +34,10 @@ export function Disagreements({ standing }: { standing: Standing }): ReactNode {
               options={[
                 {
                   value: 'portal',
-                  icon: 'school-outline',
                   label: `Portal: ${portalWordOf(entry.portal)}`,
                 },
                 {
                   value: 'own',
-                  icon: 'person-outline',
                   label: `You: ${MARK_LABELS[entry.own.status]}`,
                 },
               ]}

@@ -34,7 +34,7 @@ export function KindFigures({ standing: { byKind, subject } }: { standing: Stand
                     <Text variant="strong" color={figure.forecast.status}>
                       {percentText(figure)}
                     </Text>
-                    <StatusBadge figure={figure} size={22} />
+                    <StatusBadge figure={figure} size={26} />
                   </Inline>
                 </Inline>
                 <FigureBar figure={figure} />

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import type { ReactNode } from 'react';
+import { ReportDialog } from '../../../components/ReportDialog';
 import { Row } from '../../../components/UI/Row';
 import { RowGroup } from '../../../components/UI/RowGroup';
 import { Section } from '../../../components/UI/Section';
@@ -8,13 +10,12 @@ import type { Standing } from '../../../domain/attendance/standing';
 import { openingText, POLICY_TEXT } from '../../../domain/attendance/wording';
 import { useExcusedPolicy } from '../../../hooks/useExcusedPolicy';
 import { useSave } from '../../../hooks/useSave';
-import { useShareReport } from '../../../hooks/useShareReport';
 
 export function SubjectOptions({ standing }: { standing: Standing }): ReactNode {
   const { id: subjectId, opening } = standing.subject;
   const navigation = useNavigation();
   const save = useSave();
-  const shareReport = useShareReport([standing]);
+  const [isReporting, setIsReporting] = useState(false);
   const { policy, ask } = useExcusedPolicy();
 
   async function changePolicy(): Promise<void> {
@@ -49,9 +50,10 @@ export function SubjectOptions({ standing }: { standing: Standing }): ReactNode 
           icon="share-outline"
           title="Report"
           detail="A PDF or CSV of this subject"
-          onPress={shareReport}
+          onPress={() => setIsReporting(true)}
         />
       </RowGroup>
+      {isReporting && <ReportDialog standings={[standing]} onClose={() => setIsReporting(false)} />}
     </Section>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { FigureHero } from '../../../components/FigureHero';
+import { ImportedAge } from '../../../components/ImportedAge';
 import { outlookOf, RemarkLine } from '../../../components/Outlook';
 import { Stack } from '../../../components/UI/Layout';
 import { Text } from '../../../components/UI/Text';
@@ -19,6 +20,7 @@ export function Summary({ standing }: { standing: Standing }): ReactNode {
           <RemarkLine key={remark.text} {...remark} />
         ))}
       </Stack>
+      {standing.history.some(({ portal }) => portal !== null) && <ImportedAge />}
       <UnmarkedLink count={standing.unmarked.length} subjectId={standing.subject.id} />
     </FigureHero>
   );

@@ -53,8 +53,8 @@ export function TrendChart({ standing }: { standing: Standing }): ReactNode {
       yTicks={percentTicks(lowest)}
       series={[
         { name: 'Target', tone: 'amber', stroke: 'thin', points: plotted(target) },
-        { name: 'Miss all', tone: 'red', stroke: 'dotted', points: plotted(worst) },
-        { name: 'Attend all', tone: 'green', stroke: 'dashed', points: plotted(best) },
+        { name: 'Worst', tone: 'red', stroke: 'dotted', points: plotted(worst) },
+        { name: 'Best', tone: 'green', stroke: 'dashed', points: plotted(best) },
         { name: 'So far', tone: 'primary', dots: 'last', shaded: true, points: plotted(soFar) },
       ]}
     />

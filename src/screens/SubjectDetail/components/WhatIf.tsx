@@ -62,8 +62,8 @@ export function WhatIf({ standing }: { standing: Standing }): ReactNode {
           aria-label={`Result. ${figureSentence(result)}. ${line}.`}
         >
           <Stack grow gap={0}>
-            <Text variant="figure" color={result.forecast.status}>
-              You would have {percentText(result)}
+            <Text variant="figure">
+              {attend + miss > 0 ? `You would have ${percentText(result)}` : 'Try some numbers'}
             </Text>
             <Text variant="detail" color="grey">
               {tallyText(result.tally)} · {line}
