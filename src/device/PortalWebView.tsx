@@ -21,13 +21,10 @@ export function PortalWebView({
 
   function finish(): void {
     stage.current = 'finishing';
-    // Loaded only now, since Expo Go lacks this module and the rest of the app runs there.
-    import('@preeternal/react-native-cookie-manager')
-      .then(({ default: jar }) => takeLoginCookie(jar, portal))
-      .then((cookie) => {
-        // Android reports a page that failed as loaded, and its error just afterwards.
-        if (stage.current !== 'failed') onSignedIn(cookie);
-      }, fail);
+    takeLoginCookie(portal).then((cookie) => {
+      // Android reports a page that failed as loaded, and its error just afterwards.
+      if (stage.current !== 'failed') onSignedIn(cookie);
+    }, fail);
   }
 
   return (

@@ -1,14 +1,6 @@
 import type { Portal } from '@leeway/protocol/portal';
 import { StudentError } from '../utils/errors';
-
-/** The part of the native cookie manager that is used here. */
-interface CookieJar {
-  getAsArray: (
-    url: string,
-    options: { iosCookieStore: 'webKit' },
-  ) => Promise<readonly { name: string; value: string }[]>;
-  clearAllStores: () => Promise<unknown>;
-}
+import { openCookieJar } from './cookieJar';
 
 /** The cookie exists before the login too, so only being back on this page shows success. */
 export function isSignedIn({ signInUrl }: Portal, pageUrl: string): boolean {
@@ -19,7 +11,8 @@ export function isSignedIn({ signInUrl }: Portal, pageUrl: string): boolean {
  * Takes the login out of the web view, and leaves none there: not the portal's, which stays in the
  * import's language, and not that of a single sign-on service.
  */
-export async function takeLoginCookie(jar: CookieJar, portal: Portal): Promise<string> {
+export async function takeLoginCookie(portal: Portal): Promise<string> {
+  const jar = await openCookieJar();
   const cookies = await jar.getAsArray(portal.signInUrl, { iosCookieStore: 'webKit' });
   await jar.clearAllStores();
   const login = cookies.find(({ name }) => name.startsWith(portal.cookiePrefix));

@@ -1,17 +1,14 @@
-import cookieManager from '@preeternal/react-native-cookie-manager';
 import { act, render, screen } from '@testing-library/react-native';
 import { PortalWebView } from '../../src/device/PortalWebView';
 
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
-jest.mock('@preeternal/react-native-cookie-manager', () => ({
-  __esModule: true,
-  default: { getAsArray: jest.fn(), clearAllStores: jest.fn() },
-}));
+jest.mock('../../src/device/cookieJar', () => ({ openCookieJar: async () => mockJar }));
 
+const mockJar = { getAsArray: jest.fn(), clearAllStores: jest.fn() };
 const signInUrl = 'https://moodle.example.edu/user/preferences.php';
 
 function openWebView(cookieNames = ['MOODLEID1_', 'MoodleSessionlive']) {
-  cookieManager.getAsArray.mockResolvedValue(cookieNames.map((name) => ({ name, value: 'abc' })));
+  mockJar.getAsArray.mockResolvedValue(cookieNames.map((name) => ({ name, value: 'abc' })));
   const handlers = { onSignedIn: jest.fn(), onHost: jest.fn(), onFailure: jest.fn() };
   render(<PortalWebView portal={{ signInUrl, cookiePrefix: 'MoodleSession' }} {...handlers} />);
   return handlers;
@@ -28,16 +25,18 @@ test('the cookie is taken once, and only on being back from the login', async ()
 
   await report(`${signInUrl}?userid=7#top`, 'onLoad', 'onLoad');
   expect(onSignedIn.mock.calls).toEqual([['MoodleSessionlive=abc']]);
-  expect(cookieManager.clearAllStores).toHaveBeenCalled();
+  expect(mockJar.clearAllStores).toHaveBeenCalled();
 });
 
 test.each([
-  ['a maintenance page', ['onHttpError', 'onLoad'], undefined],
-  ['no connection on Android', ['onLoad', 'onError'], undefined],
-  ['a missing cookie', ['onLoad'], ['MOODLEID1_']],
-])('%s is a failure, not a login', async (_, events, cookieNames) => {
+  ['a maintenance page', ['onHttpError', 'onLoad'], /not available/, undefined],
+  ['no connection on Android', ['onLoad', 'onError'], /connection/, undefined],
+  ['a missing cookie', ['onLoad'], /hand over/, ['MOODLEID1_']],
+])('%s is a failure, not a login', async (_, events, message, cookieNames) => {
   const { onSignedIn, onFailure } = openWebView(cookieNames);
   await report(signInUrl, ...events);
-  expect(onFailure).toHaveBeenCalledTimes(1);
+  expect(onFailure.mock.calls.map(([error]) => error.message)).toEqual([
+    expect.stringMatching(message),
+  ]);
   expect(onSignedIn).not.toHaveBeenCalled();
 });
