@@ -1,7 +1,13 @@
 import { SYNC_LIMITS } from '@leeway/protocol/sync';
+import type { SyncBlob } from '@leeway/protocol/sync';
 
 /** What a row counts towards the account's size besides its cipher: other columns and indexes. */
 export const ROW_OVERHEAD_BYTES = 256;
+
+/** PostgreSQL refuses some offsets that ISO 8601 allows, and would round a longer fraction up. */
+function inUtc(instant: string): string {
+  return /\.\d{3}Z$/.test(instant) ? instant : new Date(instant).toISOString();
+}
 
 function isoText(column: string): string {
   return `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
@@ -13,7 +19,12 @@ export interface Pulled {
   page: string;
 }
 
-/** Takes a token's hash and a cursor. Gives one `Pulled`, or nothing if the token is not live. */
+/**
+ * Gives one `Pulled`, or nothing if the token is not live.
+ *
+ * The limit is a subquery to hide it from the planner. Given a limit above the rows that it expects
+ * of a user, it reads and sorts the whole history for each page instead of walking the index.
+ */
 export const PULL = `
   SELECT
     (SELECT epoch FROM sync_epoch) AS epoch,
@@ -26,11 +37,15 @@ export const PULL = `
         FROM sync_rows
         WHERE user_id = tokens.user_id AND received_at > $2
         ORDER BY received_at
-        LIMIT ${SYNC_LIMITS.pageRows}
+        LIMIT (SELECT ${SYNC_LIMITS.pageRows})
       ) AS page
     ) AS page
   FROM tokens
   WHERE hash = $1 AND expires_at > now()`;
+
+export function pullValues(tokenHash: Buffer, since: string | undefined): unknown[] {
+  return [tokenHash, since ? inUtc(since) : '-infinity'];
+}
 
 export interface Pushed {
   stored: number;
@@ -38,7 +53,7 @@ export interface Pushed {
 }
 
 /**
- * Takes a user's id and a batch as JSON. Gives one `Pushed`, or nothing if the user is gone.
+ * Gives one `Pushed`, or nothing if the user is gone.
  *
  * Cursors are handed out under the user's row lock, which lasts until the commit. So they become
  * visible in order, and a reader can never step past a row that is still on its way.
@@ -50,19 +65,15 @@ export const PUSH = `
     WHERE id = $1
     FOR NO KEY UPDATE
   ), batch AS (
-    SELECT DISTINCT ON ("recordId") *
-    FROM ROWS FROM (
-      json_to_recordset($2) AS (
-        "recordId" uuid, entity text, cipher text, nonce text,
-        "updatedAt" timestamptz, deleted boolean
-      )
-    ) WITH ORDINALITY
-    ORDER BY "recordId", "updatedAt" DESC, ordinality
+    SELECT DISTINCT ON (record_id) *
+    FROM unnest($2::uuid[], $3::text[], $4::text[], $5::text[], $6::timestamptz[], $7::boolean[])
+      WITH ORDINALITY AS sent (record_id, entity, cipher, nonce, updated_at, deleted, place)
+    ORDER BY record_id, updated_at DESC, place
   ), written AS (
     INSERT INTO sync_rows AS stored
       (user_id, record_id, entity, cipher, nonce, updated_at, deleted, received_at, added_bytes)
-    SELECT account.id, "recordId", entity, cipher, nonce, "updatedAt", deleted,
-           last_cursor + ordinality * interval '1 millisecond',
+    SELECT account.id, record_id, entity, cipher, nonce, updated_at, deleted,
+           last_cursor + place * interval '1 millisecond',
            octet_length(cipher) + ${ROW_OVERHEAD_BYTES}
     FROM account, batch
     ON CONFLICT (user_id, record_id) DO UPDATE
@@ -81,3 +92,15 @@ export const PUSH = `
   )
   SELECT (SELECT count(*) FROM written)::integer AS stored, stored_bytes AS "accountBytes"
   FROM totals`;
+
+export function pushValues(userId: string, blobs: SyncBlob[]): unknown[] {
+  return [
+    userId,
+    blobs.map(({ recordId }) => recordId),
+    blobs.map(({ entity }) => entity),
+    blobs.map(({ cipher }) => cipher),
+    blobs.map(({ nonce }) => nonce),
+    blobs.map(({ updatedAt }) => inUtc(updatedAt)),
+    blobs.map(({ deleted }) => deleted),
+  ];
+}
