@@ -66,7 +66,9 @@ test('acceptance 6: a cancelled class leaves 3 of 4 at 75%', async ({ phone }) =
   await expect(figure).toBeVisible();
 });
 
-test('a late starter enters opening counts, and finds subjects in trouble first', async ({ phone }) => {
+test('a late starter enters opening counts, and finds subjects in trouble first', async ({
+  phone,
+}) => {
   await openAttendance(phone, { subject: [physics, aSubject({ name: 'Maths' })] });
   await expect(phone.text('10 unmarked')).toHaveCount(2);
   await phone.tap('Enter opening count');
@@ -89,7 +91,9 @@ test('a late starter enters opening counts, and finds subjects in trouble first'
   await expect(cards).toHaveText([/^Maths/]);
 });
 
-test('an excused class asks once how it counts, and its mark can be cleared and brought back', async ({ phone }) => {
+test('an excused class asks once how it counts, and its mark can be cleared and brought back', async ({
+  phone,
+}) => {
   await openPhysics(phone, { session: marks('aaaaaaaamm') });
   await phone.tap(/^Tuesday 16 March: Missed/);
   await phone.tap(/^Tue 16 Mar/);
@@ -143,11 +147,17 @@ test('where the portal disagrees, the student can count their own mark', async (
   await expect(spoken(phone, /100%, 2 of 2 attended/)).toBeVisible();
 });
 
-test('the leave planner gives one verdict for a day or a range, and saves nothing', async ({ phone }) => {
-  const later = ['12', '14'].map((hour) => aSlot({ subjectId: physics.id, start: `${hour}:00`, end: `${hour}:50`, from: '2027-03-22' }));
+test('the leave planner gives one verdict for a day or a range, and saves nothing', async ({
+  phone,
+}) => {
+  const later = ['12', '14'].map((hour) =>
+    aSlot({ subjectId: physics.id, start: `${hour}:00`, end: `${hour}:50`, from: '2027-03-22' }),
+  );
   await openAttendance(phone, { slot: [tuesday, ...later], session: marks('aaaamaaaaa') });
   await phone.tap('Plan leave');
-  await expect(spoken(phone, 'Physics. You miss 3 classes. From 90% to 69.2%. Dips, and recovers by 30 Mar.')).toBeVisible();
+  await expect(
+    spoken(phone, 'Physics. You miss 3 classes. From 90% to 69.2%. Dips, and recovers by 30 Mar.'),
+  ).toBeVisible();
   await expect(phone.text(/^Not safe/)).toBeVisible();
   await audit(phone, 'leave-planner');
 

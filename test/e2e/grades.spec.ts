@@ -5,7 +5,9 @@ import { AUTUMN, enterGrade, expectSaid } from './support/grades';
 
 const semester = [AUTUMN, aSemester()];
 
-test('acceptance 7: two semesters give SGPAs of 8.86 and 6.00 and a CGPA of 8.00', async ({ phone }) => {
+test('acceptance 7: two semesters give SGPAs of 8.86 and 6.00 and a CGPA of 8.00', async ({
+  phone,
+}) => {
   await phone.launchWith();
   await phone.openTab('Grades');
   await expect(phone.text('Add your first course grade')).toBeVisible();
@@ -32,7 +34,9 @@ test('acceptance 7: two semesters give SGPAs of 8.86 and 6.00 and a CGPA of 8.00
   await audit(phone, 'grades');
 });
 
-test('a row refuses 0 credits, can sit outside the GPA, and is edited and deleted', async ({ phone }) => {
+test('a row refuses 0 credits, can sit outside the GPA, and is edited and deleted', async ({
+  phone,
+}) => {
   await phone.launchWith({ gradeEntry: [aGradeEntry()] });
   await phone.openTab('Grades');
   await phone.tap(/^Sem 1\./);
@@ -59,7 +63,9 @@ test('a row refuses 0 credits, can sit outside the GPA, and is edited and delete
   await expectSaid(phone, 'SGPA: 8.00. Credits earned: 4.');
 });
 
-test('a retake is suggested by its title, and the first asks which attempt counts', async ({ phone }) => {
+test('a retake is suggested by its title, and the first asks which attempt counts', async ({
+  phone,
+}) => {
   const failed = { title: 'Maths', grade: 'F', points: 0, earnsCredit: false };
   const gradeEntry = [failed, {}].map((row) => aGradeEntry({ ...row, semesterId: AUTUMN.id }));
   await phone.launchWith({ semester, gradeEntry });
@@ -103,11 +109,16 @@ test('an old semester entered as SGPA and credits is enough to plan from', async
 
 test('the subjects’ grades are tried without saving, then filled in', async ({ phone }) => {
   const course = (name: string) => phone.page.getByRole('group', { name, exact: true });
-  const grade = (title: string, name: string) => course(title).getByRole('radio', { name, exact: true }).click();
+  const grade = (title: string, name: string) =>
+    course(title).getByRole('radio', { name, exact: true }).click();
   await phone.launchWith({
     semester,
     gradeEntry: [aGradeEntry({ semesterId: AUTUMN.id })],
-    subject: [aSubject({ name: 'Maths' }), aSubject({ name: 'Drawing', credits: null }), aSubject({ name: 'Ethics', credits: null })],
+    subject: [
+      aSubject({ name: 'Maths' }),
+      aSubject({ name: 'Drawing', credits: null }),
+      aSubject({ name: 'Ethics', credits: null }),
+    ],
   });
   await phone.openTab('Grades');
   await phone.tap('Try grades');

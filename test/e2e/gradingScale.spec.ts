@@ -4,7 +4,9 @@ import { audit } from './support/audit';
 import { expect, test } from './support/fixtures';
 import { AUTUMN, enterGrade, expectSaid } from './support/grades';
 
-test('a change of scale shows the CGPA before and after, and waits to be confirmed', async ({ phone }) => {
+test('a change of scale shows the CGPA before and after, and waits to be confirmed', async ({
+  phone,
+}) => {
   await phone.launchWith({
     semester: [{ ...AUTUMN, summary: { sgpa: 7.5, credits: 8 } }, aSemester()],
     gradeEntry: [aGradeEntry(), aGradeEntry({ title: 'Maths', grade: 'O', points: 10 })],
@@ -64,11 +66,16 @@ test('a scale of the student’s own gives their figure, and is exported', async
 
   await phone.openTab('Settings');
   const backup = await phone.receiveFile(/^Export/);
-  expect(backup.text.replace(/\s/g, '')).toContain('{"letter":"AB","points":7.5,"earnsCredit":true}');
+  expect(backup.text.replace(/\s/g, '')).toContain(
+    '{"letter":"AB","points":7.5,"earnsCredit":true}',
+  );
 });
 
 test('a grade that another phone entered on the old scale is pointed out', async ({ phone }) => {
-  await phone.launchWith({ settings: [{ ...DEFAULT_SETTINGS, scale: '4' }], gradeEntry: [aGradeEntry()] });
+  await phone.launchWith({
+    settings: [{ ...DEFAULT_SETTINGS, scale: '4' }],
+    gradeEntry: [aGradeEntry()],
+  });
   await phone.openTab('Grades');
   await phone.tap('Re-map grades');
   await phone.tap('Confirm');

@@ -8,7 +8,9 @@ import { describeIssues } from '../common/validation.js';
 
 const ISSUES_DESCRIBED = 5;
 
-export const batchSchema = z.compile(z.array(syncBlobSchema).max(SYNC_LIMITS.batchRows), { strict: true });
+export const batchSchema = z.compile(z.array(syncBlobSchema).max(SYNC_LIMITS.batchRows), {
+  strict: true,
+});
 
 /** Names every invalid row, so that the client can set those aside and send the rest. */
 @Injectable()

@@ -25,14 +25,17 @@ describe('grades', () => {
     maths grade A 0 credits => refuse outOfRange
     maths grade A -3 credits => refuse outOfRange
   `);
-  itReads(`
+  itReads(
+    `
     got an A- in calc 2 => grade Calculus II A- 4
     art b minus => grade Art B- 2
     got a C in C Programming => grade C Programming C 3
     stats D fall 2026 => grade Stats D 3 Fall 2026
     got a pass in art => grade Art Pass 2
     got A+ in art => editor grade Art 2
-  `, AMERICAN);
+  `,
+    AMERICAN,
+  );
 });
 
 describe.each([
@@ -45,7 +48,9 @@ describe.each([
   [['Distinction', 'Merit', 'Très bien', 'First']],
 ])('the custom scale %j', (grades) => {
   const rows = grades.flatMap((letter) =>
-    [`got ${letter} in maths`, `maths grade ${letter}`].map((text) => `${text} => grade Mathematics ${letter} 4`),
+    [`got ${letter} in maths`, `maths grade ${letter}`].map(
+      (text) => `${text} => grade Mathematics ${letter} 4`,
+    ),
   );
   itReads(rows.join('\n'), { ...ENGINEER, grades });
 });

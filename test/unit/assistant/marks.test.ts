@@ -1,27 +1,47 @@
 import { AMERICAN, itReads, itSavesNothingFor } from './sentences';
 
 const each = (sentences: string, expected: string) =>
-  sentences.split(/\s*[;\n]\s*/).filter(Boolean).map((text) => `${text} => ${expected}`).join('\n');
+  sentences
+    .split(/\s*[;\n]\s*/)
+    .filter(Boolean)
+    .map((text) => `${text} => ${expected}`)
+    .join('\n');
 
 describe('statuses', () => {
-  itReads(each(`
+  itReads(
+    each(
+      `
     attended bio; went to bio; present in bio; I was in bio today; made it to bio; bio attended
     mark bio as present; didn't bunk bio; wasn't absent for bio; atended bio; showed up for bio
     just attended the bio class; did not miss bio; got attendance in bio; bio: present`,
-    'mark attended Biology 03-10'));
-  itReads(each(`
+      'mark attended Biology 03-10',
+    ),
+  );
+  itReads(
+    each(
+      `
     missed bio; skipped bio lol; bunked bio 😴; absent for bio; didnt go to bio; couldn't attend bio
     slept through bio; i wasn't in bio; did not make it to bio; misssed bio; ditched bio this morning
     mark me absent in bio; not present in bio; missed bio coz i was sick; BIO MISSED!!; overslept, missed bio`,
-    'mark missed Biology 03-10'));
-  itReads(each(`
+      'mark missed Biology 03-10',
+    ),
+  );
+  itReads(
+    each(
+      `
     bio cancelled; bio got canceled today; no bio; bio was called off; bio didn't happen
     bio sir didn't come; we had no bio class; today's bio is cancelled; bio wasn't held; prof cancelled bio`,
-    'mark cancelled Biology 03-10'));
-  itReads(each(`
+      'mark cancelled Biology 03-10',
+    ),
+  );
+  itReads(
+    each(
+      `
     excused from bio; OD for bio; medical leave for bio today; was on duty for bio; bio - sick leave
     missed bio, duty leave; on leave for bio`,
-    'mark excused Biology 03-10'));
+      'mark excused Biology 03-10',
+    ),
+  );
 });
 
 describe('dates, which look back', () => {
@@ -53,10 +73,14 @@ describe('dates, which look back', () => {
       .map(([typed, date]) => `missed bio ${typed} => mark missed Biology ${date}`)
       .join('\n'),
   );
-  itReads(each(`
+  itReads(
+    each(
+      `
     attended bio tomorrow; missed bio next monday; missed bio on 20 march; bunked everything tmrw
     will skip bio on friday; duty leave for bio day after tomorrow; missed bio this friday`,
-    'refuse futureDate'));
+      'refuse futureDate',
+    ),
+  );
 });
 
 describe('one class of several', () => {
@@ -142,7 +166,8 @@ describe('subjects', () => {
       .join('\n'),
     AMERICAN,
   );
-  itReads(`
+  itReads(
+    `
     missed calc => pick Calculus I or Calculus II
     missed calculus 2 days ago => pick Calculus I or Calculus II
     missed phys => pick Physics or Physics Lab
@@ -150,7 +175,9 @@ describe('subjects', () => {
     missed macroeconomics => editor mark missed 03-10
     missed physiology => editor mark missed 03-10
     missed art 3/2 => mark missed Art 03-02
-  `, AMERICAN);
+  `,
+    AMERICAN,
+  );
 });
 
 describe('what it must not take at face value', () => {

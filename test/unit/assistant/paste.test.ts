@@ -14,20 +14,27 @@ it.each(
     'numbered lines': 'Mon\n1. bio 9-10\n2) eco 10-11 G7\nTue\n1. maths 10-11',
     'a day that opens its first line': 'Mon bio 9-10\neco 10-11 G7\nTue maths 10-11',
     'subject headings': 'Biology\nMon 9-10\nEconomics\nMon 10-11 G7\nMathematics\nTue 10-11',
-    'breaks and free days': 'Mon\nbio 9-10\neco 10-11 G7\n12-1 lunch\nTue\n9-10 free\nmaths 10-11\nWed\nno classes\nSat: off\nSun - holiday',
-    'a row for each class': 'Biology\tMon\t09:00\t10:00\t\nEconomics\tMon\t10:00\t11:00\tG7\nMathematics\tTue\t10:00\t11:00',
+    'breaks and free days':
+      'Mon\nbio 9-10\neco 10-11 G7\n12-1 lunch\nTue\n9-10 free\nmaths 10-11\nWed\nno classes\nSat: off\nSun - holiday',
+    'a row for each class':
+      'Biology\tMon\t09:00\t10:00\t\nEconomics\tMon\t10:00\t11:00\tG7\nMathematics\tTue\t10:00\t11:00',
     'days down': 'Day\t9-10\t10-11\nMon\tBiology\tEconomics G7\nTue\t\tMathematics',
-    'days across': '\tMonday\tTuesday\n9:00 - 10:00\tBiology\t-\n10:00 - 11:00\tEconomics (G7)\tMathematics',
+    'days across':
+      '\tMonday\tTuesday\n9:00 - 10:00\tBiology\t-\n10:00 - 11:00\tEconomics (G7)\tMathematics',
     'a lost corner': '9-10\t10-11\nMon\tBiology\tEconomics G7\nTue\t\tMathematics',
-    'Windows line ends': '\t9-10\t10-11\r\nMon\tBiology\tEconomics G7\r\n\r\nTue\t\tMathematics\r\n',
+    'Windows line ends':
+      '\t9-10\t10-11\r\nMon\tBiology\tEconomics G7\r\n\r\nTue\t\tMathematics\r\n',
     'a line break in a cell': '\t9-10\t10-11\nMon\tBiology\t"Economics\nG7"\nTue\t\tMathematics',
-    'a lunch column': '\t9-10\t10-11\tLunch\nMon\tBiology\tEconomics G7\tLUNCH\nTue\tfree\tMathematics\t',
+    'a lunch column':
+      '\t9-10\t10-11\tLunch\nMon\tBiology\tEconomics G7\tLUNCH\nTue\tfree\tMathematics\t',
     'starts alone': '\t9am\t10am\nMon\tBiology\tEconomics G7\nTue\t\tMathematics',
-    'dated columns': 'Time\tMon 8 Mar\tTue 9 Mar\n9-10\tBiology\t\n10-11\tEconomics G7\tMathematics',
+    'dated columns':
+      'Time\tMon 8 Mar\tTue 9 Mar\n9-10\tBiology\t\n10-11\tEconomics G7\tMathematics',
     commas: 'Day,9-10,10-11\nMon,Biology,Economics G7\nTue,,Mathematics',
     'commas within a cell': 'Day,9-10,10-11\nMon,"Biology","Economics, G7"\nTue,,Mathematics',
     semicolons: ';9-10;10-11\nMon;Biology;Economics G7\nTue;;Mathematics',
-    Markdown: '| | 9-10 | 10-11 |\n|---|:-:|---|\n| Mon | Biology | Economics G7 |\n| Tue | | Mathematics |',
+    Markdown:
+      '| | 9-10 | 10-11 |\n|---|:-:|---|\n| Mon | Biology | Economics G7 |\n| Tue | | Mathematics |',
   }),
 )('reads the same week from %s', (_, text) => {
   expect(gistsOf(text).sort()).toEqual(WEEK);
@@ -35,7 +42,9 @@ it.each(
 
 it('shows each line and cell that it cannot read', () => {
   const unread = (text) =>
-    parseSentence(text, ENGINEER).filter(({ intent }) => intent !== 'slot').map(({ quote }) => quote);
+    parseSentence(text, ENGINEER)
+      .filter(({ intent }) => intent !== 'slot')
+      .map(({ quote }) => quote);
   expect(unread('Section B, 2027\nMonday\nbio 9-10\nask about the rest\neco at ten')).toEqual([
     'Section B, 2027',
     'ask about the rest',
@@ -57,7 +66,11 @@ it('does not put classes under the wrong day when a heading is unreadable', () =
 });
 
 it('does not guess the empty cell of a row that is lined up with spaces', () => {
-  expect(gistsOf('     9-10   10-11\nMon  bio    eco G7\nTue         maths')).toEqual([WEEK[0], WEEK[1], 'unknown']);
+  expect(gistsOf('     9-10   10-11\nMon  bio    eco G7\nTue         maths')).toEqual([
+    WEEK[0],
+    WEEK[1],
+    'unknown',
+  ]);
 });
 
 it('reads marks under a date and grades under a semester', () => {

@@ -75,7 +75,11 @@ function gist(proposal) {
 
 export const gistsOf = (text: string, context = ENGINEER) => parseSentence(text, context).map(gist);
 
-const rowsOf = (table: string) => table.trim().split('\n').map((row) => row.trim());
+const rowsOf = (table: string) =>
+  table
+    .trim()
+    .split('\n')
+    .map((row) => row.trim());
 
 /** A test for each row, which is a sentence, " => " and its proposals with " | " between them. */
 export function itReads(table: string, context = ENGINEER) {
@@ -87,7 +91,9 @@ export function itReads(table: string, context = ENGINEER) {
 /** A test for each sentence, none of which may give anything that Confirm would save. */
 export function itSavesNothingFor(table: string, context = ENGINEER) {
   it.each(rowsOf(table))('%s', (text) => {
-    const complete = gistsOf(text, context).filter((line) => !/^(editor|unknown|refuse|ask)/.test(line));
+    const complete = gistsOf(text, context).filter(
+      (line) => !/^(editor|unknown|refuse|ask)/.test(line),
+    );
     expect(complete.join(' | ')).toBe('');
   });
 }

@@ -1,4 +1,8 @@
-import { ANOTHER_CLASS, pastClassRules, planPastClass } from '../../../src/domain/attendance/pastClass';
+import {
+  ANOTHER_CLASS,
+  pastClassRules,
+  planPastClass,
+} from '../../../src/domain/attendance/pastClass';
 import { tallyText } from '../../../src/domain/attendance/wording';
 import { after, on, physics, physicsSlot, timetableOf } from '../schedule/support';
 import { standingOn } from './support';
@@ -35,7 +39,9 @@ test('it attaches to the scheduled class only when the student says it is that o
 
 test('a day with no slot takes several, with no times', () => {
   const once = add(timetableOf(), {});
-  expect(figure(add(once, { which: ANOTHER_CLASS, status: 'missed', units: 3 }))).toBe('1/4, 0 unmarked');
+  expect(figure(add(once, { which: ANOTHER_CLASS, status: 'missed', units: 3 }))).toBe(
+    '1/4, 0 unmarked',
+  );
 });
 
 test.each([

@@ -14,7 +14,9 @@ function reportWith({ name = 'Physics', note = 'Debate' } = {}) {
   const semester = aSemester({ name, excusedPolicy: 'attended' });
   const timetable = timetableOf({
     semester,
-    subjects: [{ ...physics, name, code: name, opening: { attended: 1, held: 1, asOf: '2027-01-12' } }],
+    subjects: [
+      { ...physics, name, code: name, opening: { attended: 1, held: 1, asOf: '2027-01-12' } },
+    ],
     slots: [slot],
     sessions: [
       markOf(slot, '2027-01-12'),
@@ -26,7 +28,10 @@ function reportWith({ name = 'Physics', note = 'Debate' } = {}) {
   });
   const standings = standingsOf(timetable, at(TODAY));
   const context = { semester, defaultTargetPct: 75, today: TODAY, formatTime: (time) => time };
-  return { rows: parse(reportCsv(standings), { header: true }).data, page: reportPage(standings, context) };
+  return {
+    rows: parse(reportCsv(standings), { header: true }).data,
+    page: reportPage(standings, context),
+  };
 }
 
 test('the CSV has every class so far, and its columns add up to the figure', () => {
@@ -52,7 +57,20 @@ test('the PDF has the totals, the absences and the excused dates, and no other c
 });
 
 test('names and notes stay text in both', () => {
-  const pieces = ['<script>', '</td>', '&lt;', '"', ',', '\n', '=1+1', '@', '-', '+', 'भौतिकी', ' '];
+  const pieces = [
+    '<script>',
+    '</td>',
+    '&lt;',
+    '"',
+    ',',
+    '\n',
+    '=1+1',
+    '@',
+    '-',
+    '+',
+    'भौतिकी',
+    ' ',
+  ];
   const anyText = fc.string({ unit: fc.constantFrom(...pieces), minLength: 1 });
   const tagsOf = (page) => page.match(/<[^>]*>/g);
   const plainTags = tagsOf(reportWith().page);

@@ -19,13 +19,11 @@ export function wordingsOf(classes: readonly CalendarClass[]): Wording[] {
     [title, description.replace(/\b\d{6,}\b/g, ''), categories].join('\n'),
   );
   return [...alike.values()].flatMap((same) =>
-    same
-      .slice(0, 1)
-      .map((text) => ({
-        ...cluesIn(text),
-        firstLine: linesOf(text.description)[0] ?? '',
-        classes: same,
-      })),
+    same.slice(0, 1).map((text) => ({
+      ...cluesIn(text),
+      firstLine: linesOf(text.description)[0] ?? '',
+      classes: same,
+    })),
   );
 }
 
