@@ -1,11 +1,11 @@
 import { EPOCH_HEADER, SYNC_LIMITS } from '@leeway/protocol/sync';
-import type { LoggerService } from '@nestjs/common';
+import type { LoggerService, NestApplicationOptions } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { AppModule } from './app.module.js';
 import { ErrorFilter } from './common/error.filter.js';
-import { useJsonBodies } from './common/json-body.js';
+import { acceptJsonBodies } from './common/json-body.js';
 import { serveOpenApi } from './common/openapi.js';
 import { validationPipe } from './common/validation.js';
 import type { Config } from './config/config.js';
@@ -26,11 +26,12 @@ export async function startApp(
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.TRUSTED_PROXIES,
   });
-  const app = await NestFactory.create<NestFastifyApplication>(AppModule.forRoot(config), adapter, {
-    logger,
-    abortOnError: false,
-    bodyParser: false,
-  });
+  const options: NestApplicationOptions = { logger, abortOnError: false, bodyParser: false };
+  const app = await NestFactory.create<NestFastifyApplication>(
+    AppModule.forRoot(config),
+    adapter,
+    options,
+  );
 
   app.useSecurityHeaders();
   // Any origin may call: there are no cookies, so a page has only the token that it was given.
@@ -41,7 +42,7 @@ export async function startApp(
     exposedHeaders: ['date', 'retry-after', EPOCH_HEADER],
     maxAge: PREFLIGHT_CACHE_SECONDS,
   });
-  useJsonBodies(app);
+  acceptJsonBodies(app);
   app.useGlobalPipes(validationPipe);
   app.useGlobalFilters(new ErrorFilter());
   serveOpenApi(app);

@@ -4,7 +4,7 @@ import { planFreshStart, startedLate } from '../domain/attendance/opening';
 import { useSave } from '../hooks/useSave';
 import { useStandings } from '../hooks/useStandings';
 import { useToday } from '../state/clock';
-import { timetableInView, useRecordsStore } from '../state/records';
+import { useSemester } from '../state/records';
 import { plural } from '../utils/format';
 import { Button } from './UI/Button';
 import { Stack } from './UI/Layout';
@@ -15,7 +15,7 @@ export function OpeningCountOffer(): ReactNode {
   const navigation = useNavigation();
   const save = useSave();
   const today = useToday();
-  const semester = useRecordsStore((state) => timetableInView(state).semester);
+  const semester = useSemester();
   const late = useStandings().filter((standing) => startedLate(standing, semester, today));
   const [first] = late;
   if (!first) return null;

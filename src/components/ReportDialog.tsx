@@ -6,7 +6,7 @@ import { useAttempt } from '../hooks/useAttempt';
 import { useDevice } from '../hooks/useDevice';
 import { useFormatTime } from '../hooks/useFormatTime';
 import { useToday } from '../state/clock';
-import { timetableInView, useRecordsStore, useSettings } from '../state/records';
+import { useSemester, useSettings } from '../state/records';
 import { Dialog } from './Modals/Dialog';
 import { Button } from './UI/Button';
 
@@ -19,7 +19,7 @@ export function ReportDialog({ standings, onClose }: Props): ReactNode {
   const { files } = useDevice();
   const attempt = useAttempt();
   const context = {
-    semester: useRecordsStore((state) => timetableInView(state).semester),
+    semester: useSemester(),
     defaultTargetPct: useSettings().defaultTargetPct,
     today: useToday(),
     formatTime: useFormatTime(),

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAttempt } from '../hooks/useAttempt';
 import { useDialogs } from '../state/dialog';
-import { timetableInView, useRecordsStore, useSemesters } from '../state/records';
+import { useRecordsStore, useSemester, useSemesters } from '../state/records';
 import { formatDateRange } from '../utils/format';
 import { Chip } from './UI/Chip';
 
@@ -14,7 +14,7 @@ export function SemesterSwitcher(): ReactNode {
   const { choose } = useDialogs();
   const attempt = useAttempt();
   const semesters = useSemesters();
-  const inView = useRecordsStore((state) => timetableInView(state).semester);
+  const inView = useSemester();
   const currentId = useRecordsStore((state) => state.current.semester.id);
   const viewSemester = useRecordsStore((state) => state.viewSemester);
 

@@ -7,6 +7,8 @@ import type { Files } from '../types/device';
 const EXPORTS_FOLDER = 'Exports';
 /** The other two are where the document picker and the printer put their copies. */
 const CACHE_FOLDERS = [EXPORTS_FOLDER, 'DocumentPicker', 'Print'];
+/** In points. Android takes them from the page's own CSS. */
+const IOS_PAGE_MARGINS = { top: 50, bottom: 50, left: 45, right: 45 };
 
 function exportFile(name: string): File {
   const folder = new Directory(Paths.cache, EXPORTS_FOLDER);
@@ -32,7 +34,7 @@ export const files: Files = {
   },
 
   async sharePdf({ name, html }) {
-    const printed = new File((await printToFileAsync({ html })).uri);
+    const printed = new File((await printToFileAsync({ html, margins: IOS_PAGE_MARGINS })).uri);
     const file = exportFile(name);
     await printed.move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf' });

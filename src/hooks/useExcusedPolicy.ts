@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { patch } from '../domain/records/changes';
 import { useDialogs } from '../state/dialog';
 import type { Choice } from '../state/dialog';
-import { timetableInView, useRecordsStore } from '../state/records';
+import { useSemester } from '../state/records';
 import type { Change, ExcusedPolicy, MarkStatus } from '../types/records';
 
 export const EXCUSED_QUESTION = {
@@ -26,7 +26,7 @@ interface ExcusedPolicyTools {
 
 /** How excused classes count in the semester in view. */
 export function useExcusedPolicy(): ExcusedPolicyTools {
-  const { id, excusedPolicy: policy } = useRecordsStore((state) => timetableInView(state).semester);
+  const { id, excusedPolicy: policy } = useSemester();
   const { choose } = useDialogs();
 
   return useMemo(() => {

@@ -101,3 +101,7 @@ export function timetableInView(state: RecordsState): Timetable {
 export function useTimetable(): Timetable {
   return useRecordsStore(timetableInView);
 }
+
+export function useSemester(): Semester {
+  return useRecordsStore((state) => timetableInView(state).semester);
+}

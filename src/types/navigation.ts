@@ -27,7 +27,7 @@ export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Rout
 
 /** Each screen is given by a function, so that its code is first run when it is first opened. */
 export type ScreenMap<Area> = {
-  [Name in keyof Area & keyof Routes]?: () => ComponentType<ScreenProps<Name>>;
+  [Name in keyof Area & keyof Routes]: () => ComponentType<ScreenProps<Name>>;
 };
 
 declare global {

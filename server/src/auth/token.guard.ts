@@ -24,6 +24,5 @@ export class TokenGuard implements CanActivate {
 
 /** The token that `TokenGuard` accepted. */
 export const Caller = createParamDecorator(
-  (_: unknown, context: ExecutionContext): Token =>
-    context.switchToHttp().getRequest<SignedInRequest>().token,
+  (_: unknown, context): Token => context.switchToHttp().getRequest<SignedInRequest>().token,
 );

@@ -15,7 +15,7 @@ export class HealthController {
   @HealthCheck({ noCache: true, swaggerDocumentation: false })
   check(): Promise<HealthCheckResult> {
     return this.health.check([
-      () => this.database.pingCheck('database', { timeout: PING_TIMEOUT_MS }),
+      () => this.database.pingCheck('database').withTimeout(PING_TIMEOUT_MS),
     ]);
   }
 }

@@ -36,7 +36,7 @@ export function gradeRowSchema(scale: Scale): z.ZodMiniType<CheckedGrade, GradeD
         z.string(),
         z.transform((text) => findLetter(choices, text)),
       ),
-      z.custom<GradeLetter>((grade) => grade !== undefined, 'Choose a grade.'),
+      z.custom<GradeLetter>((grade: unknown) => grade !== undefined, 'Choose a grade.'),
     ),
   });
 }

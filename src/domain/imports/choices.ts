@@ -1,11 +1,5 @@
 import type { DateRange } from '@leeway/protocol/dates';
-import type {
-  ImportChoices,
-  ImportedSlot,
-  ImportedSubject,
-  ImportJob,
-  SubjectChoice,
-} from '../../types/imports';
+import type { ImportChoices, ImportedSlot, ImportJob, SubjectChoice } from '../../types/imports';
 import { groupBy, indexById } from '../../utils/collections';
 import { semesterRange } from '../schedule/ranges';
 import { namesakeOf } from './matching';

@@ -11,7 +11,7 @@ export function patch<E extends Entity>(
   id: string,
   fields: Partial<RecordFields[E]>,
 ): Change {
-  return { action: 'patch', entity, id, fields } as Change;
+  return { action: 'patch', entity, id, fields };
 }
 
 /** Deletes a record. A semester or a subject takes its children with it. */

@@ -1,5 +1,5 @@
 import { dayNumber, weekdayOf, weekdayOnOrAfter } from '@leeway/protocol/dates';
-import type { DateRange, LocalDate } from '@leeway/protocol/dates';
+import type { LocalDate } from '@leeway/protocol/dates';
 import { recurrenceDates } from '@leeway/protocol/recurrence';
 import type { Recurrence } from '@leeway/protocol/recurrence';
 import type { Semester, Slot } from '../../types/records';
@@ -39,7 +39,7 @@ function runsOnSwappedDay(rule: Recurrence, date: LocalDate): boolean {
  */
 export function slotDatesIn(
   { semester, specialDays }: TeachingCalendar,
-  range: DateRange = semesterRange(semester),
+  range = semesterRange(semester),
 ): (slot: SlotRhythm) => LocalDate[] {
   const window = sharedRange(range, semesterRange(semester));
   const special = specialDaysByDate(specialDays, window);

@@ -1,6 +1,6 @@
 import type { LocalDate } from '@leeway/protocol/dates';
 import { dequal } from 'dequal/lite';
-import type { Change, Slot } from '../../types/records';
+import type { Change } from '../../types/records';
 import type { Timetable } from '../../types/timetable';
 import { put } from '../records/changes';
 import { newSlot, newSubject } from './builders';

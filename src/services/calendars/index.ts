@@ -1,5 +1,4 @@
 import { downloadCalendar } from '../../api/calendarFeed';
-import type { CalendarFeed } from '../../api/calendarFeed';
 import type { SavedCalendar } from '../../kv/calendars';
 import type { CalendarDraft } from '../../types/calendar';
 import type { Semester } from '../../types/records';
@@ -24,7 +23,7 @@ export interface Calendars extends Feature, Drafts {
   share: (semester: Semester) => Promise<void>;
 }
 
-export function createCalendars(core: Core, feed: CalendarFeed = downloadCalendar): Calendars {
+export function createCalendars(core: Core, feed = downloadCalendar): Calendars {
   const { device } = core;
   const shelf = createShelf(device);
   const drafts = createDrafts(device, shelf, feed);

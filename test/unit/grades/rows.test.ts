@@ -70,7 +70,7 @@ test.each([
 ])('an own scale of %j is refused', (lines, path, message) => {
   const customLetters = lines.map(([letter, points]) => ({ letter, points, earnsCredit: true }));
   const draft = { ...DEFAULT_SETTINGS, scale: 'custom', customLetters };
-  expect(gradingSchema(DEFAULT_SETTINGS).safeParse(draft).error?.issues).toMatchObject([{ path, message }]);
+  expect(gradingSchema(DEFAULT_SETTINGS).safeParse(draft).error?.issues).toMatchObject([{ path: ['customLetters', ...path], message }]);
 });
 
 test('a subject is graded once a row of its semester has its name or code', () => {

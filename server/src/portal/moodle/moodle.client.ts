@@ -2,7 +2,7 @@ import { tzOffset } from '@date-fns/tz';
 import * as z from 'zod';
 import { jsonSchema } from '../../common/json.js';
 import { PortalFailure } from '../portal-failure.js';
-import type { PortalReply, PortalRequest, PortalVisit } from '../portal-visit.js';
+import type { PortalReply, PortalVisit } from '../portal-visit.js';
 
 export const PREFERENCES_PATH = '/user/preferences.php';
 

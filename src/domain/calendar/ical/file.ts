@@ -18,7 +18,7 @@ export function componentOf(text: string, wanted: RegExp): ICAL.Component {
   const lines = text.match(wanted) ?? [];
   return new ICAL.Component([
     'vevent',
-    lines.map((line): unknown => ICAL.parse.property(line.trim())),
+    lines.map((line) => ICAL.parse.property(line.trim()) as unknown),
     [],
   ]);
 }

@@ -35,7 +35,10 @@ export function SemesterChoice({
   const terms = reading.terms.filter(({ from, until }) => addDays(from, 7) <= until);
 
   async function chooseDates(dates?: DateRange): Promise<void> {
-    if (isFirst) return navigation.navigate('FirstSemester', { dates });
+    if (isFirst) {
+      navigation.navigate('FirstSemester', { dates });
+      return;
+    }
     // New dates would hide what a semester already holds, so only an empty one may move.
     const moves =
       subjects.length === 0 &&

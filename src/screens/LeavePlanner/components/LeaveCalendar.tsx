@@ -12,7 +12,7 @@ import type { Verdict } from '../../../domain/attendance/leave';
 import type { Standing } from '../../../domain/attendance/standing';
 import { isWithin, semesterRange, sharedRange } from '../../../domain/schedule/ranges';
 import { useToday } from '../../../state/clock';
-import { timetableInView, useRecordsStore } from '../../../state/records';
+import { useSemester } from '../../../state/records';
 
 interface Props {
   standings: readonly Standing[];
@@ -34,7 +34,7 @@ const LENGTHS = [
 const PROMPTS = { only: 'Tap a day', first: 'Tap the first day', last: 'Tap the last day' };
 
 export function LeaveCalendar({ standings, leave, onChange }: Props): ReactNode {
-  const semester = useRecordsStore((state) => timetableInView(state).semester);
+  const semester = useSemester();
   const ahead = sharedRange(semesterRange(semester), { from: useToday(), until: semester.endDate });
   const verdicts = useMemo(() => dayOffVerdicts(standings), [standings]);
   const [month, setMonth] = useState(leave.from);

@@ -5,12 +5,12 @@ import { RowGroup } from '../../../components/UI/RowGroup';
 import { Section } from '../../../components/UI/Section';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useCalendarStore } from '../../../state/calendars';
-import { timetableInView, useRecordsStore } from '../../../state/records';
+import { useSemester } from '../../../state/records';
 
 export function CalendarSection(): ReactNode {
   const navigation = useNavigation();
   const attempt = useAttempt();
-  const semester = useRecordsStore((state) => timetableInView(state).semester);
+  const semester = useSemester();
   const { problems, share } = useCalendarStore((state) => state);
   const hasProblem = Object.values(problems).some(Boolean);
 

@@ -10,7 +10,7 @@ import { markDateProblem } from '../../../domain/attendance/marking';
 import type { Standing } from '../../../domain/attendance/standing';
 import { semesterRange } from '../../../domain/schedule/ranges';
 import { useToday } from '../../../state/clock';
-import { timetableInView, useRecordsStore } from '../../../state/records';
+import { useSemester } from '../../../state/records';
 import { groupBy } from '../../../utils/collections';
 import { formatDate } from '../../../utils/format';
 import { nearestWithin } from '../../../utils/months';
@@ -21,7 +21,7 @@ export function History({ standing }: { standing: Standing }): ReactNode {
   const { subject, history, upcoming } = standing;
   const navigation = useNavigation();
   const today = useToday();
-  const semester = useRecordsStore((state) => timetableInView(state).semester);
+  const semester = useSemester();
   const range = semesterRange(semester);
   const [month, setMonth] = useState(nearestWithin(today, range));
   const [day, setDay] = useState<LocalDate>();

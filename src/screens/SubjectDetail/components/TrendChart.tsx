@@ -8,7 +8,7 @@ import { trendOf } from '../../../domain/attendance/trend';
 import type { TrendPoint } from '../../../domain/attendance/trend';
 import { percentText } from '../../../domain/attendance/wording';
 import { useToday } from '../../../state/clock';
-import { timetableInView, useRecordsStore } from '../../../state/records';
+import { useSemester } from '../../../state/records';
 import { formatDate } from '../../../utils/format';
 
 function plotted(points: TrendPoint[]): ChartPoint[] {
@@ -41,7 +41,7 @@ function describe(standing: Standing): string {
 }
 
 export function TrendChart({ standing }: { standing: Standing }): ReactNode {
-  const { startDate, endDate } = useRecordsStore((state) => timetableInView(state).semester);
+  const { startDate, endDate } = useSemester();
   const { soFar, best, worst } = trendOf(standing, useToday());
   const target = [startDate, endDate].map((date) => ({ date, percent: standing.targetPct }));
   const lowest = Math.min(...[...target, ...soFar, ...worst].map(({ percent }) => percent));
