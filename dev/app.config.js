@@ -1,7 +1,7 @@
 const { expo } = require('../app.json');
 
-// The app's own configuration, with its images found from this folder, plus the browser.
-const config = JSON.parse(JSON.stringify(expo).replaceAll('./assets/', '../assets/'));
+// The app's own configuration, with its files found from this folder, plus the browser.
+const config = JSON.parse(JSON.stringify(expo).replaceAll('"./', '"../'));
 
 module.exports = {
   ...config,
