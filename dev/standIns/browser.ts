@@ -4,6 +4,7 @@ import { StudentError } from '../../src/utils/errors';
 import { CookieSignIn } from '../portal/CookieSignIn';
 import { BrowserPicker } from './BrowserPicker';
 import { browserFiles } from './files';
+import { createBrowserNotifications } from './notifications';
 
 /** A browser has no keystore, so in the preview these values are not protected. */
 const browserKeystore: KeyValueStore = {
@@ -42,6 +43,7 @@ export function withBrowserStandIns(phone: Device): Device {
     keystore: browserKeystore,
     region: () => withBrowserHours(phone.region()),
     files: browserFiles,
+    notifications: createBrowserNotifications(),
     hapticTap: () => undefined,
     picker: { Component: BrowserPicker, isDialog: false },
     PortalSignIn: CookieSignIn,

@@ -5,6 +5,7 @@ import type { Device } from '../types/device';
 import { files } from './files';
 import { keystore } from './keystore';
 import { createLifecycle } from './lifecycle';
+import { notifications } from './notifications';
 import { createPicker } from './picker';
 import { PortalWebView } from './PortalWebView';
 import { readRegion } from './region';
@@ -21,6 +22,7 @@ export function createPhone(): Device {
     region: readRegion,
     lifecycle: createLifecycle(),
     files,
+    notifications,
     hapticTap: () => void selectionAsync(),
     picker: createPicker(),
     PortalSignIn: PortalWebView,

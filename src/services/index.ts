@@ -8,6 +8,8 @@ import { createCore } from './core';
 import type { Core, Feature } from './core';
 import { createPortal } from './portal';
 import type { PortalService } from './portal';
+import { createReminders } from './reminders';
+import type { Reminders } from './reminders';
 import { createSync } from './sync';
 import type { Sync } from './sync';
 
@@ -22,6 +24,7 @@ export interface Services extends Core {
   sync: Sync;
   portal: PortalService;
   calendars: Calendars;
+  reminders: Reminders;
   /** Starts the background work of every feature. */
   start: () => Unsubscribe;
   deleteAllData: () => Promise<void>;
@@ -33,6 +36,7 @@ export function createServices(platform: Platform): Services {
     sync: createSync(core, platform.syncApi),
     portal: createPortal(core, platform.portalSource),
     calendars: createCalendars(core),
+    reminders: createReminders(core),
   };
   const everyFeature = Object.values<Feature>(features);
 

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { Notifications } from './notifications';
 import type { Picker } from './picker';
 import type { PortalSignInProps } from './portal';
 
@@ -67,6 +68,7 @@ export interface Device {
   region: () => Region;
   lifecycle: Lifecycle;
   files: Files;
+  notifications: Notifications;
   hapticTap: () => void;
   picker: Picker;
   /** The portal's own login page. */

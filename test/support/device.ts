@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import initSqlJs from 'sql.js';
 import type { Device, PickedFile } from '../../src/types/device';
+import { memoryNotifications } from './notifications';
 
 let sqlJs;
 
@@ -60,6 +61,7 @@ export function testDevice(localTime = '2027-01-12T10:30') {
       sharePdf: async (file) => void shared.push(file),
       clearCache: async () => void shared.splice(0),
     },
+    notifications: memoryNotifications(),
     hapticTap: () => {},
     picker: { Component: () => null, isDialog: true },
     PortalSignIn: () => null,
@@ -70,6 +72,9 @@ export function testDevice(localTime = '2027-01-12T10:30') {
     filesToPick,
     resume: resume.fire,
     reconnect: reconnect.fire,
-    setTime: (time: string | number) => void (now = new Date(time)),
+    setTime(time: string | number) {
+      now = new Date(time);
+      device.notifications.deliverUntil(now);
+    },
   });
 }

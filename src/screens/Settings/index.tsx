@@ -5,6 +5,7 @@ import { DataSection } from './components/DataSection';
 import { GradesSection } from './components/GradesSection';
 import { PortalSection } from './components/PortalSection';
 import { PreferencesSection } from './components/PreferencesSection';
+import { RemindersSection } from './components/RemindersSection';
 import { StudySection } from './components/StudySection';
 import { SyncSection } from './components/SyncSection';
 
@@ -13,6 +14,7 @@ export function SettingsScreen(): ReactNode {
     <TabScreen title="Settings" subtitle="Your rules and your data">
       <StudySection />
       <GradesSection />
+      <RemindersSection />
       <PreferencesSection />
       <SyncSection />
       <PortalSection />
