@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 
 export const PASSWORD_LENGTH = { min: 8, max: 256 } as const;
 
-const NOT_AN_EMAIL = 'Enter an email address, such as name@example.edu';
+const NOT_AN_EMAIL = 'Enter an email address, such as name@example.edu.';
 
 export const emailSchema = z.pipe(
   z.string().check(z.trim(), z.toLowerCase(), z.maxLength(254, NOT_AN_EMAIL)),
@@ -14,14 +14,14 @@ function passwordOfAtLeast(length: number, tooShort: string): z.ZodMiniString<st
     // Keyboards differ in how they compose accented letters.
     z.normalize('NFKC'),
     z.minLength(length, tooShort),
-    z.maxLength(PASSWORD_LENGTH.max, `Use at most ${PASSWORD_LENGTH.max} characters`),
+    z.maxLength(PASSWORD_LENGTH.max, `Use at most ${PASSWORD_LENGTH.max} characters.`),
   );
 }
 
-const passwordSchema = passwordOfAtLeast(1, 'Enter your password');
+const passwordSchema = passwordOfAtLeast(1, 'Enter your password.');
 const newPasswordSchema = passwordOfAtLeast(
   PASSWORD_LENGTH.min,
-  `Use at least ${PASSWORD_LENGTH.min} characters`,
+  `Use at least ${PASSWORD_LENGTH.min} characters.`,
 );
 
 export const registerRequestSchema = z.object({ email: emailSchema, password: newPasswordSchema });
@@ -34,8 +34,8 @@ export const recoverRequestSchema = z.object({
     .string()
     .check(
       z.trim(),
-      z.minLength(1, 'Enter your recovery code'),
-      z.maxLength(64, 'That is too long for a recovery code'),
+      z.minLength(1, 'Enter your recovery code.'),
+      z.maxLength(64, 'That is too long for a recovery code.'),
     ),
   newPassword: newPasswordSchema,
 });

@@ -65,7 +65,7 @@ test('a scale of the student’s own gives their figure, and is exported', async
   await expectSaid(phone, 'Credits earned: 3.');
 
   await phone.openTab('Settings');
-  const backup = await phone.receiveFile(/^Export/);
+  const backup = await phone.receiveFile(/^Export a backup/);
   expect(backup.text.replace(/\s/g, '')).toContain(
     '{"letter":"AB","points":7.5,"earnsCredit":true}',
   );

@@ -68,6 +68,8 @@ test('semesters can be added, made current, deleted and brought back', async ({ 
   await expect(phone.dialog).toContainText('1 subject, 1 slot, 1 mark, 1 grade');
   await phone.tap('Delete');
   await phone.tap('Undo');
+  await phone.openTab('Grades');
+  await expect(phone.text('Sem 1')).toBeVisible();
   await phone.openTab('Attendance');
   await phone.tap('Semester: Sem 2');
   await phone.tap(/^Sem 1/);

@@ -75,8 +75,8 @@ test('acceptance 11: a second phone restores everything, but not with a wrong pa
   await expect(phone.text('It cannot be recovered')).toBeVisible();
   await typeNewPassphrase(phone, account.password, 'a slip of the thumb');
   await phone.tap('Turn on sync');
-  await expect(phone.text('Use something other than your password')).toBeVisible();
-  await expect(phone.text('The two do not match')).toBeVisible();
+  await expect(phone.text('Use something other than your password.')).toBeVisible();
+  await expect(phone.text('The two do not match.')).toBeVisible();
   await audit(phone, 'choose-passphrase');
   await typeNewPassphrase(phone, account.passphrase);
   await phone.tap('Turn on sync');

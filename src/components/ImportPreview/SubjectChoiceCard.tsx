@@ -99,7 +99,7 @@ export function SubjectChoiceCard(props: Props): ReactNode {
           )}
           {!host && (
             <IconButton
-              icon="pencil-outline"
+              icon="create-outline"
               label={`Rename ${choice.name}`}
               onPress={() => setIsRenaming(true)}
             />

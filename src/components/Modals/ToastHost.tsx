@@ -12,13 +12,15 @@ import { Inline } from '../UI/Layout';
 import { Text } from '../UI/Text';
 
 const VISIBLE_MS = 6000;
-const ABOVE_TAB_BAR = 80;
+const TAB_BAR_HEIGHT = 72;
+const GAP = 8;
 
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
   const dismiss = useToastStore((state) => state.dismiss);
+  const footerHeight = useToastStore((state) => state.footerHeight || TAB_BAR_HEIGHT);
 
   useEffect(() => {
     if (!toast) return;
@@ -30,7 +32,9 @@ export function ToastHost(): ReactNode {
   if (!toast) return null;
   const { message, isError, action } = toast;
   // A failed save leaves its form open, where the keyboard would cover a toast at the foot.
-  const place = isError ? { top: insets.top + GUTTER } : { bottom: insets.bottom + ABOVE_TAB_BAR };
+  const place = isError
+    ? { top: insets.top + GUTTER }
+    : { bottom: insets.bottom + footerHeight + GAP };
 
   function act(): void {
     dismiss();

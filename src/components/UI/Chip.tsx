@@ -16,6 +16,8 @@ export interface ChipProps extends TouchableProps {
   dot?: string;
   /** Pass it with the role "radio" or "checkbox". */
   selected?: boolean;
+  /** Gives up its padding and shares the row evenly, so that a whole week fits in one. */
+  sharesRow?: boolean;
 }
 
 export function Chip({
@@ -24,14 +26,19 @@ export function Chip({
   trailingIcon,
   dot,
   selected,
+  sharesRow,
   style,
   ...props
 }: ChipProps): ReactNode {
   const styles = useStyles();
   const ink = selected ? 'primary' : 'grey';
   return (
-    <Touchable aria-checked={selected} style={[styles.target, style]} {...props}>
-      <View style={[styles.pill, selected && styles.selected]}>
+    <Touchable
+      aria-checked={selected}
+      style={[styles.target, sharesRow && styles.sharing, style]}
+      {...props}
+    >
+      <View style={[styles.pill, selected && styles.selected, sharesRow && styles.slim]}>
         {dot ? <View style={[styles.dot, { backgroundColor: dot }]} /> : null}
         {icon && <Icon name={icon} size={16} color={ink} />}
         <Text variant="label" color={ink}>
@@ -65,5 +72,7 @@ const useStyles = makeStyles((palette) => ({
     backgroundColor: palette.surface,
   },
   selected: { ...DASHED, borderColor: palette.primary, backgroundColor: palette.tint.primary },
+  sharing: { flexGrow: 1, maxWidth: 96 },
+  slim: { paddingHorizontal: 2, marginHorizontal: 2 },
   dot: { width: 10, height: 10, borderRadius: 5 },
 }));

@@ -5,7 +5,7 @@ import { Inline } from './Layout';
 
 export interface ChipOption<Value> extends Pick<
   ChipProps,
-  'label' | 'icon' | 'dot' | 'aria-label'
+  'label' | 'icon' | 'dot' | 'aria-label' | 'sharesRow'
 > {
   value: Value;
 }
@@ -28,6 +28,7 @@ export function ChipGroup<Value extends string | number | boolean>({
   return (
     <Inline
       wrap
+      gap={options[0]?.sharesRow ? 0 : undefined}
       role={isMultiple ? 'group' : 'radiogroup'}
       aria-label={label}
       style={{ rowGap: 0 }}

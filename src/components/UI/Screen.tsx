@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GUTTER } from '../../constants/theme';
-import { makeStyles } from '../../hooks/theme';
 import { IconButton } from './IconButton';
 import { Inline, Stack } from './Layout';
 import { ScreenBody } from './ScreenBody';
 import type { ScreenBodyProps } from './ScreenBody';
+import { ScreenFooter } from './ScreenFooter';
 import { ScreenFrame } from './ScreenFrame';
 import { Text } from './Text';
 
@@ -23,7 +23,6 @@ interface Props extends ScreenBodyProps {
 
 /** A screen above the tabs, with a back button. */
 export function Screen({ title, subtitle, actions, footer, onBack, ...body }: Props): ReactNode {
-  const styles = useStyles();
   const navigation = useNavigation();
   return (
     <ScreenFrame>
@@ -46,21 +45,11 @@ export function Screen({ title, subtitle, actions, footer, onBack, ...body }: Pr
         {actions}
       </Inline>
       <ScreenBody {...body} />
-      {footer ? (
-        <Stack gap={8} style={styles.footer}>
-          {footer}
-        </Stack>
-      ) : null}
+      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </ScreenFrame>
   );
 }
 
-const useStyles = makeStyles((palette) => ({
+const styles = StyleSheet.create({
   header: { paddingLeft: 4, paddingRight: GUTTER - 4, paddingVertical: 10 },
-  footer: {
-    paddingHorizontal: GUTTER,
-    paddingVertical: 12,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: palette.border,
-  },
-}));
+});

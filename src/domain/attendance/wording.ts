@@ -131,9 +131,10 @@ export function verdictText(verdict: Verdict, dateText = shortDate): string {
 }
 
 /** What skipping one class does, in a line for its card. */
-export function skipText({ after, earlier, verdict }: Absence, dateText = shortDate): string {
-  const result = `${earlier.length > 0 ? 'Skip only this' : 'Skip it'}: ${percentText(after)}`;
-  if (verdict.kind === 'recovers') return `${result}, under target until ${dateText(verdict.by)}`;
+export function skipText({ after, earlier, verdict }: Absence, hasStarted = false): string {
+  const plan = earlier.length > 0 ? 'Skip only this' : 'Skip it';
+  const result = `${hasStarted ? 'If missed' : plan}: ${percentText(after)}`;
+  if (verdict.kind === 'recovers') return `${result}, under target until ${shortDate(verdict.by)}`;
   return `${result}, ${verdict.kind === 'safe' ? 'still on target' : 'and you cannot recover'}`;
 }
 

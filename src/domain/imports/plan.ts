@@ -1,21 +1,14 @@
 import { weekdayOf } from '@leeway/protocol/dates';
 import { recurrenceDates } from '@leeway/protocol/recurrence';
 import type { ImportChoices, ImportJob, ImportOrigin } from '../../types/imports';
-import type { Change, Session, Slot, SpecialDay } from '../../types/records';
+import type { Change, Session, Slot } from '../../types/records';
 import type { Timetable } from '../../types/timetable';
 import { indexById } from '../../utils/collections';
 import { patch } from '../records/changes';
-import { newSpecialDay } from '../schedule/builders';
-import { isWithin, sharedRange } from '../schedule/ranges';
+import { isWithin } from '../schedule/ranges';
+import { importHolidays } from './holidays';
 import { importMarks, marksOfUnreadRegisters } from './marks';
-import {
-  importedId,
-  indexByRef,
-  ownSubjectId,
-  provenanceOf,
-  reconcile,
-  recordsFrom,
-} from './ownership';
+import { indexByRef, ownSubjectId, reconcile, recordsFrom } from './ownership';
 import { afterSubjectVanished, importSlots, placeOf } from './slots';
 import { importSubjects, subjectsInUse } from './subjects';
 import { ticked } from './ticked';
@@ -63,33 +56,6 @@ function keptHistory(job: ImportJob, choices: ImportChoices, incoming: Classes):
     return unreadPlaces.has(placeOf(slot)) ? slot : [];
   });
   return { slots, sessions };
-}
-
-function importHolidays(
-  { imported, timetable }: ImportJob,
-  { holidayRefs, dates }: ImportChoices,
-): SpecialDay[] {
-  const chosen = new Set(holidayRefs);
-  const stored = indexById(timetable.specialDays);
-  const semesterId = timetable.semester.id;
-  return imported.holidays
-    .filter(({ portalRef }) => chosen.has(portalRef))
-    .map(({ portalRef, label, followsWeekday, from, until }) => {
-      const id = importedId('specialDay', semesterId, imported, portalRef);
-      const days = sharedRange({ from, until }, dates);
-      return (
-        stored.get(id) ??
-        newSpecialDay({
-          ...provenanceOf(imported, portalRef),
-          ...days,
-          id,
-          semesterId,
-          label,
-          followsWeekday,
-        })
-      );
-    })
-    .filter(({ from, until }) => from <= until);
 }
 
 /** Makes `wanted` the origin's records in this semester, and touches no other record. */

@@ -3,11 +3,14 @@ import { recurrenceDates } from '@leeway/protocol/recurrence';
 import type { ImportChoices, ImportJob } from '../../types/imports';
 import { sumBy } from '../../utils/collections';
 import { isWithin } from '../schedule/ranges';
+import { slotDatesIn } from '../schedule/slotDates';
+import { importHolidays } from './holidays';
 import { roomToGrow } from './semesterFit';
 import { receivingIds, ticked } from './ticked';
 
 export interface ImportSummary {
   subjects: number;
+  /** Those that will show, so none that a holiday takes away. */
   classes: number;
   marks: number;
   /** Classes that only the semester's dates keep out. */
@@ -22,14 +25,21 @@ export function summariseImport(job: ImportJob, choices: ImportChoices): ImportS
   const sessions = ticked(job.imported.sessions, choices);
   const classesIn = (range?: DateRange): number =>
     sumBy(slots, (slot) => recurrenceDates(slot, range).length);
-  const classes = classesIn(dates);
+  const { semester, specialDays } = job.timetable;
+  const shownDates = slotDatesIn({
+    semester: { ...semester, startDate: dates.from, endDate: dates.until },
+    specialDays: [
+      ...specialDays.filter(({ sourceId }) => sourceId !== job.imported.sourceId),
+      ...importHolidays(job, choices),
+    ],
+  });
   const inReach = classesIn(roomToGrow(job));
   const marks = sessions.filter(({ date }) => isWithin(date, dates)).length;
   return {
     subjects: receivingIds(subjects).size,
-    classes,
+    classes: sumBy(slots, (slot) => shownDates(slot).length),
     marks,
-    outsideDates: inReach - classes,
+    outsideDates: inReach - classesIn(dates),
     inOtherSemesters: classesIn() - inReach,
   };
 }

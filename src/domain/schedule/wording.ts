@@ -1,4 +1,3 @@
-import { WEEKDAYS } from '@leeway/protocol/dates';
 import type { LocalTime, Weekday } from '@leeway/protocol/dates';
 import { KIND_LABELS } from '../../constants/classKinds';
 import type { Slot, SpecialDay } from '../../types/records';
@@ -11,12 +10,6 @@ const LONGEST_IN_MINUTES = 120;
 export function shortWeekday(weekday: Weekday): string {
   return WEEKDAY_NAMES[weekday].slice(0, 3);
 }
-
-export const WEEKDAY_OPTIONS = WEEKDAYS.map((value) => ({
-  value,
-  label: shortWeekday(value),
-  'aria-label': WEEKDAY_NAMES[value],
-}));
 
 export function kindText({ kind, units }: Pick<Slot, 'kind' | 'units'>): string {
   return units > 1 ? `${KIND_LABELS[kind]}, counts as ${units}` : KIND_LABELS[kind];

@@ -8,7 +8,7 @@ export interface NewPassphrase {
 }
 
 export const knownPassphraseRules = z.object({
-  passphrase: z.string().check(z.minLength(1, 'Enter your passphrase')),
+  passphrase: z.string().check(z.minLength(1, 'Enter your passphrase.')),
 });
 
 export function newPassphraseRules(
@@ -17,14 +17,14 @@ export function newPassphraseRules(
   const passphrase = z.string().check(
     z.refine(
       (text) => text.trim().length >= MIN_PASSPHRASE_LENGTH,
-      `Use at least ${MIN_PASSPHRASE_LENGTH} characters`,
+      `Use at least ${MIN_PASSPHRASE_LENGTH} characters.`,
     ),
-    z.refine((text) => !isPassword(text), 'Use something other than your password'),
+    z.refine((text) => !isPassword(text), 'Use something other than your password.'),
   );
   return z.object({ passphrase, repeated: z.string() }).check(
     z.refine((typed) => typed.repeated === typed.passphrase, {
       path: ['repeated'],
-      error: 'The two do not match',
+      error: 'The two do not match.',
     }),
   );
 }

@@ -7,7 +7,7 @@ import { FormText } from '../../components/Form/FormText';
 import { Button } from '../../components/UI/Button';
 import { Inline } from '../../components/UI/Layout';
 import { Screen } from '../../components/UI/Screen';
-import { WEEKDAY_OPTIONS } from '../../domain/schedule/wording';
+import { WEEKDAY_OPTIONS } from '../../components/weekdayOptions';
 import { put, remove } from '../../domain/records/changes';
 import { newSpecialDay } from '../../domain/schedule/builders';
 import { specialDayFormRules } from '../../domain/schedule/specialDayForm';

@@ -44,7 +44,7 @@ export function TimetableScreen(): ReactNode {
       actions={
         <>
           <IconButton
-            icon="sunny-outline"
+            icon="calendar-number-outline"
             label="Holidays"
             onPress={() => navigation.navigate('SpecialDays')}
           />

@@ -4,7 +4,7 @@ import { FormChips } from '../../../components/Form/FormChips';
 import { FormPicker } from '../../../components/Form/FormPicker';
 import { ChipGroup } from '../../../components/UI/ChipGroup';
 import { Field } from '../../../components/UI/Field';
-import { WEEKDAY_OPTIONS } from '../../../domain/schedule/wording';
+import { WEEKDAY_OPTIONS } from '../../../components/weekdayOptions';
 import { onWeekday } from '../../../domain/schedule/slotForm';
 import { useTimetable } from '../../../state/records';
 import { useSlotForm } from '../useSlotForm';

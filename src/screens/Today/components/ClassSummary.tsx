@@ -19,7 +19,6 @@ import {
   figureSentence,
 } from '../../../domain/attendance/wording';
 import { kindText, roomText } from '../../../domain/schedule/wording';
-import { formatDate } from '../../../utils/format';
 
 interface Props {
   entry: RegisterEntry;
@@ -33,7 +32,8 @@ export function ClassSummary({ entry, standing, spokenTimes }: Props): ReactNode
   const { subject, forecast } = standing;
   const room = entry.scheduled?.room ?? '';
   const absence = skipEffect(standing, entry);
-  const ifSkipped = absence && skipText(absence, (date) => formatDate(date, 'short'));
+  const hasStarted = standing.unmarked.some(({ key }) => key === entry.key);
+  const ifSkipped = absence && skipText(absence, hasStarted);
   const outOfReach = outOfReachText(standing);
   // This class's own empty buttons already show that it is unmarked.
   const hasOtherUnmarked = standing.unmarked.some(({ key }) => key !== entry.key);
