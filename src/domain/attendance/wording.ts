@@ -125,8 +125,8 @@ export function forecastLine(standing: Standing): string {
   return [forecastText(forecast), ...(hasNumber ? unitNotes(standing) : [])].join('; ');
 }
 
-export function verdictText(verdict: Verdict, dateText = shortDate): string {
-  if (verdict.kind === 'recovers') return `Dips, and recovers by ${dateText(verdict.by)}`;
+export function verdictText(verdict: Verdict): string {
+  if (verdict.kind === 'recovers') return `Dips, and recovers by ${shortDate(verdict.by)}`;
   return verdict.kind === 'safe' ? 'Safe' : 'Cannot recover';
 }
 

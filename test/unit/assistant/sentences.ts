@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { parseSentence } from '../../../src/domain/assistant/parse';
 import type { ParseContext } from '../../../src/domain/assistant/proposals';
 
@@ -97,3 +98,15 @@ export function itSavesNothingFor(table: string, context = ENGINEER) {
     expect(complete.join(' | ')).toBe('');
   });
 }
+
+const PIECES = (
+  'bio;maths;mechanics;Art;Drawing;missed;attended;cancelled;duty leave;didn’t;no;all;except;extra;move;' +
+  'to;from;holiday;target;got;A+;new subject;4 credits;can i;skip;what;next;cgpa;today;tomorrow;mon;' +
+  'fri;last week;31 feb;5 mar;3/4;9999 days;9999 weeks ago;next 9999 days;1/1/9999;1/1/123;9-10;2pm;' +
+  '24:00;for 9999 hours;0;80%;8 of 12;lab;room;B12;sem 3;and;but;because;,;.;-;?;\n;\t'
+).split(';');
+
+/** Jumbles of the words that the assistant knows, which reach far more of it than noise does. */
+export const anySentence = fc
+  .array(fc.constantFrom(...PIECES), { maxLength: 9 })
+  .map((pieces) => pieces.join(' '));

@@ -7,6 +7,7 @@ import { hasAny } from './roles';
 /** Grammar, which any sentence may have left over. */
 const GRAMMAR: FactType[] = [
   'filler',
+  'because',
   'link',
   'at',
   'on',

@@ -60,9 +60,12 @@ const lendSubject: Loan = (clause, neighbour, isLater) => {
     : hasAny(clause, 'time') && hasAny(neighbour, 'time');
   if (!fits || (isLater && rolesIn(neighbour)[0] === 'subject')) return [];
   const kind = rolesIn(clause).includes('kind') ? [] : stretchOf(neighbour, 'kind');
+  // A room that is named before any day or time goes with the subject.
+  const [first] = neighbour.filter((fact) => is(fact, 'room', 'day', 'time'));
   return [
     ...stretchOf(neighbour, 'subject'),
     ...kind,
+    ...(is(first, 'room') && !hasAny(clause, 'room', 'code') ? [first] : []),
     ...neighbour.filter((fact) => is(fact, 'doubt')),
   ];
 };

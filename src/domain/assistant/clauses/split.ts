@@ -1,4 +1,4 @@
-import { is, QUESTION_OPENERS, SEPARATORS } from '../recognisers/facts';
+import { is, QUESTION_OPENERS, SEPARATORS, STATUSES } from '../recognisers/facts';
 import type { Fact } from '../recognisers/facts';
 import { hasAny, MAX_CLAUSE_FACTS, roleOf, rolesIn } from './roles';
 import type { Role } from './roles';
@@ -65,7 +65,8 @@ function standsAlone(piece: readonly Fact[]): boolean {
   if (hasAny(piece, 'word') && hasAny(piece, 'grade', 'credits', 'count')) return true;
   return (
     roles.includes('verb') &&
-    hasAny(piece, 'word', 'day', 'all', 'number', 'percent', 'gpa', 'next', 'attendance')
+    (roles.includes('kind') ||
+      hasAny(piece, 'word', 'day', 'all', 'number', 'percent', 'gpa', 'next', 'attendance'))
   );
 }
 
@@ -79,6 +80,9 @@ function continues(clause: readonly Fact[], piece: readonly Fact[]): boolean {
     return !(hasAny(piece, ...QUESTION_OPENERS) && is(piece[0], ...SEPARATORS));
   }
   const hasVerb = rolesIn(piece).includes('verb');
+  // In "Sam missed maths", the unknown word is no class of its own, and must not be let go.
+  const lacksClass = hasAny(clause, ...STATUSES) && !hasAny(clause, 'subject', 'time', 'all');
+  if (lacksClass && !hasVerb && !is(piece[0], ...SEPARATORS)) return true;
   if (hasAny(clause, 'move')) return !hasVerb && !hasAny(piece, 'subject');
   if (hasAny(clause, 'newSubject'))
     return !is(piece[0], ...SEPARATORS) || !rolesIn(piece).includes('subject');

@@ -15,24 +15,25 @@ export interface Times {
   end?: LocalTime;
 }
 
-function minutesOf({ hour, minute, half }: SpokenTime): number {
+function minutesOf({ hour, minute, half, leansEarly }: SpokenTime): number {
   if (hour === 0 || hour > 12) return hour * 60 + minute;
   // No class is held at midnight, so "12am" is a slip for noon.
-  const isAfternoon = hour === 12 || (half ? half === 'pm' : hour < FIRST_TEACHING_HOUR);
+  const isAfternoon =
+    hour === 12 || (half ? half === 'pm' : hour < FIRST_TEACHING_HOUR && !leansEarly);
   return (hour % 12) * 60 + minute + (isAfternoon ? HALF_DAY : 0);
 }
 
 /** "7-9pm" starts in the evening, but "11-1pm" in the morning. */
 function startOf(start: SpokenTime, end: SpokenTime | undefined): number {
-  if (!end?.half || (start.half && start.hour !== 6)) return minutesOf(start);
+  if (!end?.half || start.half) return minutesOf(start);
   const inSameHalf = minutesOf({ ...start, half: end.half });
   return inSameHalf < minutesOf(end) ? inSameHalf : minutesOf(start);
 }
 
-/** "6-8" ends in the evening, but "10-9" ends before it starts. */
-function endOf(end: SpokenTime, start: number): number {
+/** "6-8" ends in the evening, but "10-9" and "15:00-09:00" end before they start. */
+function endOf(end: SpokenTime, start: number, is24Hour: boolean): number {
   const minutes = minutesOf(end);
-  const isOpen = end.hour === 12 ? end.half !== 'pm' : !end.half || end.hour === 6;
+  const isOpen = end.hour === 12 ? end.half !== 'pm' : !end.half && !is24Hour;
   return isOpen && minutes <= start && minutes + HALF_DAY - start <= LONGEST_EVENING_CLASS
     ? minutes + HALF_DAY
     : minutes;
@@ -58,7 +59,9 @@ export function takeTimes(clause: Clause, bareAfter: FactType[] = ['at']): Times
   const partOfDay = clause.take('morning', 'evening');
   const half = spoken.half ?? (partOfDay && (partOfDay.type === 'morning' ? 'am' : 'pm'));
   const start = startOf({ ...spoken, half }, fact?.end);
-  const length = fact?.end ? endOf(fact.end, start) - start : clause.take('minutes')?.value;
+  const length = fact?.end
+    ? endOf(fact.end, start, spoken.hour > 12) - start
+    : clause.take('minutes')?.value;
   return {
     start: timeOfMinutes(start),
     end: length === undefined ? undefined : timeOfMinutes(start + length),

@@ -17,8 +17,8 @@ function takeLabel(clause: Clause): string | undefined {
   const run = nameRun(clause, first, ['holiday']);
   const before = clause.beside(first, -1);
   const isSetApart =
-    is(before, 'link', 'comma', 'dash') ||
-    /^(:|dueto)$/.test(before?.word ?? '') ||
+    is(before, 'link', 'comma', 'dash', 'because') ||
+    before?.word === ':' ||
     first.gap.includes('(');
   const isLabel =
     isSetApart ||

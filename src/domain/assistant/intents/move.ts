@@ -52,7 +52,8 @@ export function readMove(clause: Clause): Proposal[] {
 
   if (!subject && !clause.has('class') && !details.kind) return [{ intent: 'unknown' }];
   if (endsBeforeStart(times)) return ENDS_BEFORE_START;
-  const isClear = source.isSpent('move', 'future', 'morning', 'evening') && destination.isSpent();
+  const isClear =
+    source.isSpent('move', 'set', 'future', 'morning', 'evening') && destination.isSpent();
   if (!subject || !date || !toDate || !isClear || !(toDay ?? times.start ?? details.room)) {
     return [
       {

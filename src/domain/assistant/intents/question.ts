@@ -3,8 +3,9 @@ import { takeDates, takeRanges } from '../clauses/days';
 import { forSubject, takeSubjects } from '../clauses/subjects';
 import { takeTimes } from '../clauses/times';
 import type { Proposal, Question } from '../proposals';
-import { QUESTION_OPENERS } from '../recognisers/facts';
-import type { FactType } from '../recognisers/facts';
+import { is, QUESTION_OPENERS } from '../recognisers/facts';
+import type { Fact, FactType } from '../recognisers/facts';
+import { COURSE_WORDS } from '../vocabulary/courses';
 import { takeSemester } from './courses';
 import { takeKind } from './slot';
 
@@ -68,7 +69,7 @@ const TOPICS: Topic[] = [
   },
   {
     fits: (clause) =>
-      clause.has('attendance', 'target') ||
+      clause.has('attendance', 'target', 'atLeast') ||
       (clause.has('askHowMany', 'askMayI') && clause.has('missed', 'attended', 'need')) ||
       (clause.has('subject') && /^how(s|is)?$/.test(clause.facts[0]?.word ?? '')),
     harmless: [
@@ -128,10 +129,30 @@ const ASKING: FactType[] = [
   'future',
 ];
 
+/** Where the topic is beyond doubt, a stray word such as "bad" is let go, unless it may be a course. */
+function takeChatter(clause: Clause): void {
+  const isCertain =
+    clause.has('gpa', 'class', 'classes') ||
+    (clause.has('missed') && clause.has('subject')) ||
+    clause.facts.some(({ word }) => word === 'attendance');
+  const mayBeCourse = (fact: Fact): boolean =>
+    COURSE_WORDS.has(fact.word) ||
+    is(clause.beside(fact, -1), 'at', 'link', 'to', 'and', 'missed', 'attended', 'next') ||
+    is(clause.beside(fact, 1), 'subject', 'class', 'classes', 'attendance', 'gpa');
+  if (isCertain)
+    clause.use(
+      clause
+        .left('word')
+        .filter((fact) => !mayBeCourse(fact))
+        .slice(0, 1),
+    );
+}
+
 export function readQuestion(clause: Clause): Proposal[] {
   const topic = TOPICS.find(({ fits }) => fits(clause));
   const questions = topic?.read(clause) ?? [];
   const subjects = takeSubjects(clause);
+  takeChatter(clause);
   if (!topic || questions.length === 0 || !clause.isSpent(...ASKING, ...topic.harmless))
     return [{ intent: 'unknown' }];
 

@@ -1,6 +1,6 @@
 import { Clause } from '../clauses/clause';
 import { MAX_CLAUSE_FACTS, rolesIn } from '../clauses/roles';
-import { dateOf } from '../clauses/days';
+import { dateOf, isBareWeekday } from '../clauses/days';
 import type { ParseContext, Proposal } from '../proposals';
 import { is, QUESTION_OPENERS, STATUSES } from '../recognisers/facts';
 import type { Fact } from '../recognisers/facts';
@@ -69,6 +69,16 @@ function isNewSubject(clause: Clause): boolean {
   );
 }
 
+/** "Change" moves a class only if it is dated. With a bare weekday it may mean the weekly slot. */
+function isMove(clause: Clause): boolean {
+  const [first] = clause.left('day', 'to');
+  const isDated = is(first, 'day') && !isBareWeekday(first.day);
+  return (
+    clause.has('move') ||
+    (isDated && clause.has('to') && clause.facts[0]?.word === 'change' && !clause.has(...STATUSES))
+  );
+}
+
 /** The first that fits reads the clause. */
 const INTENTS: Intent[] = [
   [
@@ -82,7 +92,7 @@ const INTENTS: Intent[] = [
     (clause) => clause.has('target') || (clause.has('need', 'set') && clause.has('percent')),
     readTarget,
   ],
-  [(clause) => clause.has('move'), readMove],
+  [isMove, readMove],
   [isHoliday, readHoliday],
   [(clause) => clause.has(...STATUSES, 'no', 'off', 'drop'), readMarks],
   [

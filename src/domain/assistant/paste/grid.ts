@@ -35,7 +35,8 @@ function labelOf(cell: string, lexicon: Lexicon): Label | undefined {
 }
 
 function cellsOf(line: string, delimiter: RegExp): string[] {
-  return line.replace(/^\s*\|/, '').split(delimiter);
+  const keptWhole = line.replace(/"[^"]*"/g, (quoted) => quoted.split(delimiter).join(' '));
+  return (delimiter === DELIMITERS[0] ? line : keptWhole).replace(/^\s*\|/, '').split(delimiter);
 }
 
 /** The grid whose header is at `start`, with the days down or across. */

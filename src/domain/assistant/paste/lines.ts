@@ -1,3 +1,4 @@
+import { isBareWeekday } from '../clauses/days';
 import { hasAny, MAX_CLAUSE_FACTS, roleOf, rolesIn, stretchOf } from '../clauses/roles';
 import type { Role } from '../clauses/roles';
 import { shareFacts, withBorrowed } from '../clauses/share';
@@ -48,6 +49,15 @@ function underHeadings(clause: Facts, headings: ReadonlyMap<Role, Facts>): Facts
   );
 }
 
+/** Among a timetable's days, "Sat: off" is said of every week and not of one date. */
+function isFreeWeekday([first, ...rest]: Facts): boolean {
+  const opens = is(first, 'day') ? isBareWeekday(first.day) : is(first, 'no', 'off', 'holiday');
+  return (
+    opens &&
+    rest.every((fact) => is(fact, 'no', 'off', 'holiday', 'class', 'classes', 'dash', 'filler'))
+  );
+}
+
 /** Reads sentences, one or more to a line, under any headings among them. */
 export function readLines(
   lines: readonly string[],
@@ -58,6 +68,7 @@ export function readLines(
   const rows = lines
     .filter((line) => /[^\s\-=_*|:]/.test(line))
     .map((line) => ({ line, facts: recognise(line.replace(BULLET, ''), lexicon) }));
+  const isTimetable = rows.some(({ facts }) => hasAny(facts, 'time'));
 
   return rows.flatMap(({ line, facts }, row) => {
     const role = headingRole(facts);
@@ -68,14 +79,10 @@ export function readLines(
       headings.set(role, stretchOf(facts, role));
       return [];
     }
+    if (isTimetable && headings.has('day') && isFreeWeekday(facts)) return [];
     if (rolesIn(facts).includes('subject')) headings.delete('subject');
     // An unreadable heading may be a day, so the lines below it are not the last day's.
-    if (
-      role &&
-      !hasAny(facts, 'subject') &&
-      facts.filter(roleOf).length === 1 &&
-      /day|:\s*$/i.test(line)
-    )
+    if (role && !hasAny(facts, 'subject') && facts.filter(roleOf).length === 1)
       headings.delete('day');
 
     const clauses = splitClauses(facts);

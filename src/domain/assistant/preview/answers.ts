@@ -1,6 +1,6 @@
 import type { LocalDate } from '@leeway/protocol/dates';
 import { compareText } from '../../../utils/collections';
-import { formatDate, plural } from '../../../utils/format';
+import { plural } from '../../../utils/format';
 import { leavePlan, skipEffect } from '../../attendance/leave';
 import type { Absence, Verdict } from '../../attendance/leave';
 import { overallOf } from '../../attendance/standing';
@@ -16,6 +16,7 @@ import { classesBetween } from '../../schedule/classes';
 import type { ScheduledClass } from '../../schedule/classes';
 import { hasStarted } from '../../schedule/highlight';
 import { specialDayOn } from '../../schedule/specialDays';
+import { roomText } from '../../schedule/wording';
 import type { Question } from '../proposals';
 import { joinDetails } from './card';
 import type { CardContent, CardRow, World } from './card';
@@ -40,10 +41,7 @@ function standingsAsked(subject: string | undefined, world: World): Standing[] {
 function absenceRow({ subject, missed, before, after, verdict }: Absence): CardRow {
   return {
     label: subject.name,
-    detail: joinDetails(
-      plural(missed.length, 'class'),
-      verdictText(verdict, (date) => formatDate(date, 'short')),
-    ),
+    detail: joinDetails(plural(missed.length, 'class'), verdictText(verdict)),
     before: percentText(before),
     value: percentText(after),
     status: after.forecast.status,
@@ -131,8 +129,6 @@ function nameOf({ subjectId, kind }: ScheduledClass, { timetable }: World): stri
   return `${timetable.subjects.find(({ id }) => id === subjectId)?.name ?? ''} ${kind}`;
 }
 
-const roomOf = ({ room }: ScheduledClass): string => room || 'Room not set';
-
 function nextClassAnswer({ subject, kind }: Asked<'nextClass'>, world: World): CardContent {
   const { now, timetable } = world;
   const classes = classesAsked(subject, now.date, timetable.semester.endDate, world).filter(
@@ -142,11 +138,11 @@ function nextClassAnswer({ subject, kind }: Asked<'nextClass'>, world: World): C
   const next = classes.find((each) => !hasStarted(each, now));
   const note =
     current &&
-    `Now: ${joinDetails(nameOf(current, world), timesText(current, world), roomOf(current))}`;
+    `Now: ${joinDetails(nameOf(current, world), timesText(current, world), roomText(current.room))}`;
   if (!next) return { title: 'No more classes this semester', detail: subject, note };
   return {
     title: `Next: ${nameOf(next, world)}`,
-    detail: joinDetails(dayText(next.date, world), timesText(next, world), roomOf(next)),
+    detail: joinDetails(dayText(next.date, world), timesText(next, world), roomText(next.room)),
     note,
   };
 }
@@ -160,7 +156,7 @@ function dayAnswer({ subject, date }: Asked<'day'>, world: World): CardContent {
     detail: joinDetails(subject, dayText(date, world), holiday),
     rows: classes.map((each) => ({
       label: nameOf(each, world),
-      detail: joinDetails(`Until ${world.formatTime(each.end)}`, roomOf(each)),
+      detail: joinDetails(`Until ${world.formatTime(each.end)}`, roomText(each.room)),
       value: world.formatTime(each.start),
     })),
   };

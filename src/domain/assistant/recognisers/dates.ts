@@ -7,7 +7,7 @@ const TO = '-|to|till|until|through|thru';
 const NO_TIME = '!am|pm|h';
 const YESTERDAY = 'yesterday|yesterdays|yday|ydays|yest|ystd|ystrdy|ysterday|ytd|yestday';
 const TOMORROW =
-  'tomorrow|tomorrows|tmrw|tmrws|tmr|tmw|tmrow|tomo|tomm|tom|tomoro|tomorow|tommorow|tommorrow';
+  'tomorrow|tomorrows|tmrw|tmrws|tmr|tmw|tmrow|tomo|tomoz|tmoro|tomm|tom|tomoro|tomorow|tommorow|tommorrow';
 
 const on = (day: SpokenDay): Meaning[] => [{ type: 'day', day }];
 const relative = (days: number): Meaning[] => on({ form: 'relative', days });
@@ -73,6 +73,8 @@ export const DATE_ROWS: PhraseRow[] = [
   ['a week ago|back', () => relative(-7)],
   ['in {whole} day|days', (got) => relative(Number(got('whole')))],
   ['{whole} days from now|today', (got) => relative(Number(got('whole')))],
+  ['next {whole} days', (got) => range(relative(1), relative(Number(got('whole'))))],
+  ['last|past {whole} days', (got) => range(relative(-Number(got('whole'))), relative(-1))],
   ['in a week', () => relative(7)],
 
   ['{weekday}', (got) => every(weekdayIn(got))],

@@ -14,6 +14,8 @@ export interface SpokenTime {
   hour: number;
   minute: number;
   half?: 'am' | 'pm';
+  /** In the morning, unless the other end of its range says otherwise. */
+  leansEarly?: boolean;
 }
 
 type Amount = 'number' | 'percent' | 'credits' | 'minutes' | 'dayCount' | 'outOf';

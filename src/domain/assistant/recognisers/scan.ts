@@ -43,10 +43,7 @@ function phraseRows(): PhraseRow[] {
 const joinWords = (tokens: readonly Token[]): string => tokens.map(({ word }) => word).join('');
 
 export function lexiconFor({ subjects, semesters, grades, locale }: ParseContext): Lexicon {
-  const dateParts = new Intl.DateTimeFormat(locale, {
-    day: 'numeric',
-    month: 'numeric',
-  }).formatToParts(0);
+  const november22 = new Date(2000, 10, 22).toLocaleDateString(locale);
   return {
     phrases: (phrases ??= new PatternTable(phraseRows())),
     subjects: subjectNames(subjects),
@@ -57,7 +54,7 @@ export function lexiconFor({ subjects, semesters, grades, locale }: ParseContext
     ),
     semesters: new NameIndex(semesters.map(({ name }) => ({ spelling: name, name }))),
     letters: new Map(grades.map((letter) => [joinWords(tokenise(letter)), letter])),
-    isMonthFirst: dateParts.find(({ type }) => type !== 'literal')?.type === 'month',
+    isMonthFirst: /11\D+22/.test(november22),
   };
 }
 
@@ -124,7 +121,13 @@ export function scan(line: string, lexicon: Lexicon): Fact[] {
     const token = tokens[at];
     if (token && !readings.has(at)) {
       const phrase = lexicon.phrases.matchAt(tokens, at);
+      const labelsRoom =
+        at > 0 &&
+        phrase?.value[0]?.type === 'roomLabel' &&
+        tokens[at + 1]?.shape === 'word' &&
+        codeAt(tokens, at + 1);
       const yields =
+        !labelsRoom &&
         phrase?.length === 1 &&
         token.shape === 'word' &&
         yieldsToInitials(token, isShouted, lexicon);

@@ -6,6 +6,7 @@ import { TEACHER_TITLES } from '../vocabulary/cues';
 import { implied, is, reread, SEPARATORS, STATUSES } from './facts';
 import type { Fact, FactType, Meaning } from './facts';
 import { withNegations } from './negation';
+import { withoutReasons } from './reasons';
 import { withRooms } from './rooms';
 import { scan } from './scan';
 import type { Lexicon } from './scan';
@@ -85,7 +86,9 @@ function weekdaysIn(word: string): number[] {
 
 const lettersAsWeekdays: Rule = (fact, { near, lineHas }) => {
   const isWe =
-    fact.word === 'we' && (is(near(-1), 'day') || is(near(-2), 'day') || is(near(1), 'time'));
+    fact.word === 'we' &&
+    ([near(-1), near(-2)].some((other) => is(other, 'day') && other.word.length <= 2) ||
+      is(near(1), 'time'));
   if (!isWe && !is(fact, 'word', 'grade')) return null;
   if (!lineHas('time', 'minutes') && fact.word.length < 3) return null;
   if (is(near(-1), 'at', 'roomLabel') || (lineHas('day') && fact.word.length === 1)) return null;
@@ -257,6 +260,7 @@ export function recognise(line: string, lexicon: Lexicon, given: readonly Fact[]
   const scanned = [...given, ...scan(line, lexicon)];
   const present = new Set(scanned.map(({ type }) => type));
   const lineHas = (...types: FactType[]): boolean => types.some((type) => present.has(type));
-  const facts = withNegations(applyRules(scanned, lineHas, lexicon));
+  const settled = withNegations(applyRules(scanned, lineHas, lexicon));
+  const facts = lineHas(...STATUSES) ? withoutReasons(settled) : settled;
   return lineHas('time', 'day', 'roomLabel', 'move', ...STATUSES) ? withRooms(facts) : facts;
 }

@@ -8,7 +8,7 @@ export function spokenTime(digits: string): SpokenTime | null {
   const [, hour, minute = '0'] = /^([01]?\d|2[0-4])(?:[:.]?([0-5]\d)(?::00)?)?$/.exec(digits) ?? [];
   if (!hour) return null;
   // Timetables write two in the afternoon as "02:00" too, but "06:00" means what it says.
-  return { hour: Number(hour), minute: Number(minute), half: hour === '06' ? 'am' : undefined };
+  return { hour: Number(hour), minute: Number(minute), leansEarly: hour === '06' };
 }
 
 function timeIn(got: Captured, suffix = ''): SpokenTime {
@@ -16,9 +16,9 @@ function timeIn(got: Captured, suffix = ''): SpokenTime {
   const time = spokenTime(part('clock') || part('hour') || part('exact')) ?? NOON;
   const half = part('half') || part('letter');
   return {
-    hour: time.hour,
+    ...time,
     minute: time.minute + Number(part('minute')),
-    half: half === 'am' || half === 'pm' ? half : time.half,
+    half: half === 'am' || half === 'pm' ? half : undefined,
   };
 }
 
@@ -61,6 +61,10 @@ export const TIME_ROWS: PhraseRow[] = [
     ]),
   ),
   ['between {clock} {half}? and|&|-|to {clock2} {half2}? !{month}', span],
+  [
+    'start|starts|starting|begins at? {clock} {half}? and|,? end|ends|ending|finishes at? {clock2} {half2}?',
+    span,
+  ],
   ['{exact} {half}? ,|;? {exact2} {half2}? !-|to', span],
   ['{clock} {half} {clock2} {half2} !-|to', span],
 

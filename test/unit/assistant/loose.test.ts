@@ -1,0 +1,54 @@
+import fc from 'fast-check';
+import { MAX_TEXT_LENGTH, parseSentence } from '../../../src/domain/assistant/parse';
+import { AMERICAN, anySentence, ENGINEER, gistsOf, itReads, itSavesNothingFor } from './sentences';
+
+describe('reasons and chatter', () =>
+  itReads(`
+    missed bio because of the bus => mark missed Biology 03-10
+    missed bio cause i was at the hospital => mark missed Biology 03-10
+    train was late so i missed bio => mark missed Biology 03-10
+    missed bio because i had duty leave => mark excused Biology 03-10
+    sir cancelled bio today => mark cancelled Biology 03-10
+    nah didnt miss bio => mark attended Biology 03-10
+    bio meets fridays from 1 to 2 => slot Biology Fri 13:00-14:00
+    from 2 to 4 on friday we have bio lab => slot Biology Fri 14:00-16:00 lab
+    bio starts at 9 and ends at 10 on monday => slot Biology Mon 09:00-10:00
+    change tomorrow's bio to 3pm => moveClass Biology 03-11 to 03-11 15:00
+    no college for the next 3 days => holiday 03-11 03-13
+    ended up with an A in maths => grade Mathematics A 4
+    how bad is my attendance => ask attendance
+  `));
+
+describe('a word before the verb that it does not know', () =>
+  itSavesNothingFor(`
+    Sam missed bio
+    allegedly attended bio today
+    missed bio because it was cancelled
+  `));
+
+it('gives some proposal, and no exception, for any text', () => {
+  const text = fc.oneof(anySentence, fc.string({ unit: 'binary', maxLength: 200 }));
+  fc.assert(
+    fc.property(text, fc.constantFrom(ENGINEER, AMERICAN), (typed, context) => {
+      expect(parseSentence(typed, context).length).toBeGreaterThan(0);
+    }),
+    { seed: 1, numRuns: 3000 },
+  );
+});
+
+it.each([
+  'a',
+  'bio ',
+  'mon, ',
+  '9-',
+  '\t',
+  '"',
+  '\n',
+  'missed bio and ',
+  'mon\t9-10\n',
+  'because so ',
+])('reads %j repeated up to the limit, and refuses more', (piece) => {
+  const text = ''.padEnd(MAX_TEXT_LENGTH, piece);
+  expect(gistsOf(text)).not.toContain('refuse tooLong');
+  expect(gistsOf(`${text}.`)).toEqual(['refuse tooLong']);
+});
