@@ -1,5 +1,4 @@
 import { Fredoka_500Medium } from '@expo-google-fonts/fredoka/500Medium';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
@@ -9,6 +8,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { QuestionHost } from './src/components/Modals/QuestionHost';
 import { ToastHost } from './src/components/Modals/ToastHost';
 import { ThemeProvider } from './src/components/ThemeProvider';
+import { ICON_FONT } from './src/components/UI/Icon';
 import { TITLE_FONT } from './src/constants/theme';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { FailureScreen } from './src/screens/Failure';
@@ -37,7 +37,7 @@ export function App({ services }: { services: Services }): ReactNode {
 
 /** Holds the splash screen until the fonts and the student's data are there, or cannot be. */
 function Launch(): ReactNode {
-  const [hasFonts, fontError] = useFonts({ [TITLE_FONT]: Fredoka_500Medium, ...Ionicons.font });
+  const [hasFonts, fontError] = useFonts({ [TITLE_FONT]: Fredoka_500Medium, ...ICON_FONT });
   const { status, error, open, runInBackground } = useLaunchStore((state) => state);
   const isSettled = status !== 'opening' && (hasFonts || fontError !== null);
 

@@ -23,7 +23,7 @@ const LAYERS = [
 const HEAVY_IMPORTS = [
   { name: 'zod', message: "Import 'zod/mini', which is far smaller." },
   { name: 'date-fns', message: "Import each function by path, as in 'date-fns/format'." },
-  { name: '@expo/vector-icons', message: "Import '@expo/vector-icons/Ionicons' alone." },
+  { name: '@expo/vector-icons', message: 'Use our Icon. The package’s index ships 19 fonts.' },
 ];
 
 const UNSHIPPED = {

@@ -1,8 +1,8 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod/mini';
+import { schemaResolver } from './schemaResolver';
 import { useLeaveGuard } from './useLeaveGuard';
 import type { Unguarded } from './useLeaveGuard';
 import { useSingleFlight } from './useSingleFlight';
@@ -29,7 +29,7 @@ export function useEditorForm<Typed extends FieldValues, Checked>({
 }: Options<Typed, Checked>): EditorForm<Typed, Checked> {
   const navigation = useNavigation();
   const form = useForm<Typed, unknown, Checked>({
-    resolver: standardSchemaResolver(schema),
+    resolver: schemaResolver(schema),
     defaultValues,
   });
   const unguarded = useLeaveGuard(form.formState.isDirty);

@@ -1,9 +1,16 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactNode } from 'react';
+import createIconSet from '@expo/vector-icons/createIconSet';
+import type { ReactNode } from 'react';
+import glyphs from '../../../assets/icons/glyphs.json';
+import font from '../../../assets/icons/Ionicons.ttf';
 import type { InkColor } from '../../constants/theme';
 import { usePalette } from '../../hooks/theme';
 
-export type IconName = ComponentProps<typeof Ionicons>['name'];
+/** To use a further icon of Ionicons, write its name and run `npm run icons`. */
+export type IconName = keyof typeof glyphs;
+
+const Ionicons = createIconSet(glyphs, 'icons', font);
+
+export const ICON_FONT = { icons: font };
 
 interface Props {
   name: IconName;

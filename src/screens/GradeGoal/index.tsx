@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useMemo } from 'react';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -13,6 +12,7 @@ import { Notice } from '../../components/UI/Notice';
 import { Screen } from '../../components/UI/Screen';
 import { answerGoal, goalSchema, ungradedCredits } from '../../domain/grades/goal';
 import { resultsOf } from '../../domain/grades/results';
+import { schemaResolver } from '../../hooks/schemaResolver';
 import { useCurrentTimetable } from '../../state/records';
 import { GoalAnswerCard } from './components/GoalAnswerCard';
 
@@ -22,7 +22,7 @@ function GradeGoal({ transcript }: GradeScreenProps<'GradeGoal'>): ReactNode {
   const { cgpa, creditsCounted, sums } = useMemo(() => resultsOf(transcript), [transcript]);
   const schema = goalSchema(settings);
   const { control } = useForm({
-    resolver: standardSchemaResolver(schema),
+    resolver: schemaResolver(schema),
     mode: 'onChange',
     defaultValues: { cgpa: '', creditsToCome: String(ungradedCredits(subjects, entries) || '') },
   });

@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect } from 'react';
 import type { ReactNode } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
@@ -10,6 +9,7 @@ import { EmptyState } from '../../components/UI/EmptyState';
 import { Screen } from '../../components/UI/Screen';
 import { earlierAttempts } from '../../domain/grades/retakeLinks';
 import { sheetSchema, subjectLine, trialSheet } from '../../domain/grades/sheet';
+import { schemaResolver } from '../../hooks/schemaResolver';
 import { useCurrentTimetable } from '../../state/records';
 import { TrialFigures } from './components/TrialFigures';
 
@@ -18,7 +18,7 @@ const USUAL_CREDITS = 3;
 function GradeTrial({ transcript }: GradeScreenProps<'GradeTrial'>): ReactNode {
   const { semester, subjects } = useCurrentTimetable();
   const { control, subscribe, trigger } = useForm({
-    resolver: standardSchemaResolver(sheetSchema(transcript.settings)),
+    resolver: schemaResolver(sheetSchema(transcript.settings)),
     defaultValues: trialSheet(transcript, semester.id, subjects),
   });
   const { fields, append } = useFieldArray({ control, name: 'lines' });

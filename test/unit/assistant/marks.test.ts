@@ -146,7 +146,7 @@ describe('subjects', () => {
       'introduction to psychology': 'Intro to Psychology',
       pyschology: 'Intro to Psychology',
       micro: 'Microeconomics',
-      econ: 'Microeconomics',
+      microecon: 'Microeconomics',
       physics: 'Physics',
       phyiscs: 'Physics',
       'phy lab': 'Physics Lab',

@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
@@ -6,12 +5,13 @@ import { FormText } from '../../../components/Form/FormText';
 import { Button } from '../../../components/UI/Button';
 import { Card } from '../../../components/UI/Card';
 import { calendarLinkRule } from '../../../domain/calendar/link';
+import { schemaResolver } from '../../../hooks/schemaResolver';
 import { useSingleFlight } from '../../../hooks/useSingleFlight';
 import { useCalendarStore } from '../../../state/calendars';
 import { messageFor } from '../../../utils/errors';
 import type { DraftSourceProps } from './props';
 
-const resolver = standardSchemaResolver(z.object({ link: calendarLinkRule }));
+const resolver = schemaResolver(z.object({ link: calendarLinkRule }));
 
 export function LinkForm({ onDraft }: DraftSourceProps): ReactNode {
   const fromLink = useCalendarStore((state) => state.fromLink);
