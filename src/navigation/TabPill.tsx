@@ -2,19 +2,20 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { Icon } from '../components/UI/Icon';
+import type { IconName } from '../components/UI/Icon';
 import { Text } from '../components/UI/Text';
 import { Touchable } from '../components/UI/Touchable';
 import { DASHED, RADIUS } from '../constants/theme';
 import { makeStyles } from '../hooks/theme';
 import type { TabName } from '../types/navigation';
 
-const ICONS = {
-  Today: 'today',
-  Timetable: 'grid',
-  Attendance: 'pie-chart',
-  Grades: 'school',
-  Settings: 'settings',
-} as const;
+const ICONS: Record<TabName, Record<'active' | 'idle', IconName>> = {
+  Today: { active: 'today', idle: 'today-outline' },
+  Timetable: { active: 'grid', idle: 'grid-outline' },
+  Attendance: { active: 'pie-chart', idle: 'pie-chart-outline' },
+  Grades: { active: 'school', idle: 'school-outline' },
+  Settings: { active: 'settings', idle: 'settings-outline' },
+};
 const OPENING = { duration: 200 };
 const LABEL_WIDTH = 96;
 
@@ -41,7 +42,7 @@ export function TabPill({ name, isActive, onPress }: Props): ReactNode {
     >
       <Animated.View style={[StyleSheet.absoluteFill, styles.outline, fade]} />
       <Icon
-        name={isActive ? ICONS[name] : `${ICONS[name]}-outline`}
+        name={ICONS[name][isActive ? 'active' : 'idle']}
         size={22}
         color={isActive ? 'primary' : 'grey'}
       />
