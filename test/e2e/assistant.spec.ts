@@ -53,7 +53,7 @@ test('an overlap shows on its card, which can be edited, and an unread line stay
   await phone.launchWith({ subject: [maths], slot: [aSlot({ subjectId: maths.id })] });
   await phone.tap('Assistant');
   await say(phone, 'Physics tue 10:30-12\nask about the rest');
-  await expect(card(phone, /Physics/)).toContainText(/overlaps Maths/i);
+  await expect(card(phone, /Physics/)).toContainText('Overlaps with Maths');
   await expect(phone.page.getByRole('button', { name: 'Confirm' })).toBeDisabled();
   await audit(phone, 'assistant-overlap');
 
