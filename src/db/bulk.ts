@@ -13,6 +13,21 @@ export function isAnyOf(column: SQLWrapper, values: readonly string[]): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 }
 
+/** Drizzle's own mapping inspects the column anew for every cell, which is slow without a JIT. */
+export async function selectRows({ orm }: Db, table: SQLiteTable, where?: SQL): Promise<unknown[]> {
+  const columns = Object.values(getTableColumns(table));
+  const keys = Object.keys(getTableColumns(table));
+  const rows: unknown[][] = await orm.select().from(table).where(where).values();
+  return rows.map((cells) => {
+    const row: Record<string, unknown> = {};
+    keys.forEach((key, index) => {
+      const cell = cells[index];
+      row[key] = cell === null ? null : columns[index]?.mapFromDriverValue(cell);
+    });
+    return row;
+  });
+}
+
 export async function upsertRows<T extends SQLiteTable>(
   { orm }: Db,
   table: T,

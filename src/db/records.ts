@@ -3,7 +3,7 @@ import { tag } from '../domain/records/entities';
 import { readSettings, writeSettings } from '../kv/settings';
 import type { Entity, Stored, TaggedRecord } from '../types/records';
 import { groupBy } from '../utils/collections';
-import { isAnyOf, upsertRows } from './bulk';
+import { isAnyOf, selectRows, upsertRows } from './bulk';
 import type { Db } from './open';
 import * as schema from './schema/records';
 
@@ -23,8 +23,7 @@ export async function selectRecords<E extends Entity>(
   entity: E,
   where?: SQL,
 ): Promise<Stored<E>[]> {
-  const table: (typeof TABLES)[Entity] = TABLES[entity];
-  const rows: unknown[] = await db.orm.select().from(table).where(where);
+  const rows = await selectRows(db, TABLES[entity], where);
   if (entity === 'settings' && rows.length === 0) rows.push(await readSettings(db.storage));
   return rows as Stored<E>[];
 }

@@ -8,6 +8,9 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import type { TouchableProps } from './Touchable';
 
+/** How far beyond its edge a chip takes a tap. */
+const REACH = 2;
+
 export interface ChipProps extends TouchableProps {
   label: string;
   icon?: IconName;
@@ -34,6 +37,7 @@ export function Chip({
   const ink = selected ? 'primary' : 'grey';
   return (
     <Touchable
+      hitSlop={REACH}
       aria-checked={selected}
       style={[styles.target, sharesRow && styles.sharing, style]}
       {...props}
@@ -72,7 +76,7 @@ const useStyles = makeStyles((palette) => ({
     backgroundColor: palette.surface,
   },
   selected: { ...DASHED, borderColor: palette.primary, backgroundColor: palette.tint.primary },
-  sharing: { flexGrow: 1, maxWidth: 96 },
+  sharing: { flexGrow: 1, minWidth: TOUCH_TARGET - 2 * REACH, maxWidth: 96 },
   slim: { paddingHorizontal: 2, marginHorizontal: 2 },
   dot: { width: 10, height: 10, borderRadius: 5 },
 }));

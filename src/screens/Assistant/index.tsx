@@ -1,4 +1,6 @@
+import { useRef } from 'react';
 import type { ReactNode } from 'react';
+import type { TextInput } from 'react-native';
 import { Stack } from '../../components/UI/Layout';
 import { useAssistantStore } from '../../state/assistant';
 import { Composer } from './components/Composer';
@@ -8,14 +10,15 @@ import { Sheet } from './components/Sheet';
 export function AssistantHost({ children }: { children: ReactNode }): ReactNode {
   const tab = useAssistantStore((state) => state.openOver);
   const close = useAssistantStore((state) => state.close);
+  const input = useRef<TextInput>(null);
   return (
     <>
       <Stack gap={0} grow aria-hidden={tab !== null}>
         {children}
       </Stack>
       {tab && (
-        <Sheet label="Assistant" onClose={close}>
-          <Composer tab={tab} />
+        <Sheet label="Assistant" onOpen={() => input.current?.focus()} onClose={close}>
+          <Composer tab={tab} input={input} />
         </Sheet>
       )}
     </>

@@ -1,6 +1,7 @@
 import { useBottomSheet } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import type { ReactNode, RefObject } from 'react';
 import { StyleSheet } from 'react-native';
+import type { TextInput } from 'react-native';
 import { IconButton } from '../../../components/UI/IconButton';
 import { IconTile } from '../../../components/UI/IconTile';
 import { Inline, Stack } from '../../../components/UI/Layout';
@@ -12,7 +13,12 @@ import type { TabName } from '../../../types/navigation';
 import { CardList } from './CardList';
 import { SentenceField } from './SentenceField';
 
-export function Composer({ tab }: { tab: TabName }): ReactNode {
+interface Props {
+  tab: TabName;
+  input: RefObject<TextInput | null>;
+}
+
+export function Composer({ tab, input }: Props): ReactNode {
   const sheet = useBottomSheet();
   const { semester } = useTimetable();
   const transcript = useTranscript();
@@ -32,7 +38,7 @@ export function Composer({ tab }: { tab: TabName }): ReactNode {
           </Stack>
           <IconButton icon="close" label="Close" onPress={() => sheet.close()} />
         </Inline>
-        <SentenceField />
+        <SentenceField input={input} />
       </Stack>
       {transcript && <CardList tab={tab} transcript={transcript} />}
     </>

@@ -1,5 +1,4 @@
-import { useRef } from 'react';
-import type { ReactNode } from 'react';
+import type { ReactNode, RefObject } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useControlStyles } from '../../../components/UI/Field';
 import { IconButton } from '../../../components/UI/IconButton';
@@ -7,10 +6,9 @@ import { TOUCH_TARGET } from '../../../constants/theme';
 import { usePalette } from '../../../hooks/theme';
 import { useAssistantStore } from '../../../state/assistant';
 
-export function SentenceField(): ReactNode {
+export function SentenceField({ input }: { input: RefObject<TextInput | null> }): ReactNode {
   const palette = usePalette();
   const control = useControlStyles();
-  const input = useRef<TextInput>(null);
   const text = useAssistantStore((state) => state.text);
   const type = useAssistantStore((state) => state.type);
 
@@ -27,7 +25,6 @@ export function SentenceField(): ReactNode {
         placeholder="Type a sentence, ask a question, or paste your timetable"
         placeholderTextColor={palette.grey}
         multiline
-        autoFocus
         autoCorrect={false}
         value={text}
         onChangeText={type}

@@ -10,6 +10,8 @@ import { makeStyles } from '../../../hooks/theme';
 
 interface Props {
   label: string;
+  /** It has finished sliding in. */
+  onOpen: () => void;
   onClose: () => void;
   children: ReactNode;
 }
@@ -48,7 +50,7 @@ function Handle(): ReactNode {
 }
 
 /** Open for as long as it is mounted. It is always at full height, so the keyboard only pads it. */
-export function Sheet({ label, onClose, children }: Props): ReactNode {
+export function Sheet({ label, onOpen, onClose, children }: Props): ReactNode {
   const styles = useStyles();
   const sheet = useRef<BottomSheet>(null);
   const top = useSafeAreaInsets().top + TOP_GAP;
@@ -77,6 +79,9 @@ export function Sheet({ label, onClose, children }: Props): ReactNode {
       backdropComponent={Backdrop}
       backgroundComponent={Ground}
       handleComponent={Handle}
+      onChange={(index) => {
+        if (index === 0) onOpen();
+      }}
       onClose={onClose}
     >
       <KeyboardAvoidingView
