@@ -15,6 +15,20 @@ const shared = {
   moduleNameMapper: { '^@leeway/protocol/(.*)$': '<rootDir>/protocol/src/$1.ts' },
 };
 
+const screensOn = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/screens/**/*.test.tsx'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/screens/setup.ts'],
+  moduleNameMapper: {
+    ...shared.moduleNameMapper,
+    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+  },
+});
+
 module.exports = {
   testTimeout: 180_000,
   projects: [
@@ -24,18 +38,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
     },
-    {
-      ...shared,
-      displayName: 'screens',
-      preset: 'jest-expo',
-      testMatch: ['<rootDir>/test/screens/**/*.test.tsx'],
-      resolver: 'react-native-worklets/jest/resolver.js',
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
-      setupFilesAfterEnv: ['<rootDir>/test/screens/setup.ts'],
-      moduleNameMapper: {
-        ...shared.moduleNameMapper,
-        '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
-      },
-    },
+    screensOn('android'),
+    screensOn('ios'),
   ],
 };

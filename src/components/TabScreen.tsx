@@ -27,7 +27,7 @@ export function TabScreen({ title, subtitle, actions, chips, ...body }: Props): 
               {title}
             </Text>
             <Inline wrap style={styles.tight}>
-              <Text variant="detail" color="grey">
+              <Text variant="subtitle" color="grey">
                 {subtitle}
               </Text>
               <SyncBadge />

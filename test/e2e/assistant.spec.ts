@@ -6,19 +6,24 @@ const maths = aSubject({ name: 'Maths' });
 const say = (phone, text) => phone.type('Sentence or timetable', text);
 const card = ({ page }, name) => page.getByRole('group', { name });
 
+async function openAssistant(phone, by = 'Assistant') {
+  await phone.tap(by);
+  await expect(phone.page.getByRole('textbox')).toBeFocused();
+}
+
 test('acceptance 10: "missed maths today" is previewed, and saved by Confirm', async ({
   phone,
 }) => {
   await phone.launchWith({ subject: [maths] });
   await phone.openTab('Attendance');
-  await phone.tap('Assistant');
+  await openAssistant(phone);
   await say(phone, 'missed maths today');
   await expect(card(phone, /^Missed: Maths, Today/)).toBeVisible();
   await audit(phone, 'assistant-mark');
   await phone.tap('Close');
   await expect(phone.text('Nothing counted yet').first()).toBeVisible();
 
-  await phone.tap('Assistant');
+  await openAssistant(phone);
   await phone.tap('Confirm');
   await expect(phone.text('0/1')).toBeVisible();
   await phone.restart();
@@ -36,7 +41,7 @@ test('a 30-slot week takes one paste and one Confirm, and one Undo takes it back
   const blocks = phone.page.getByRole('button', { name: / lecture, .* January/ });
   await phone.launchWith();
   await phone.openTab('Timetable');
-  await phone.tap('Paste a timetable');
+  await openAssistant(phone, 'Paste a timetable');
   await audit(phone, 'assistant-empty');
   await say(phone, ['\t9-10\t10-11\t11-12\t1-2\t2-3\t3-4', ...rows].join('\n'));
   await expect(phone.text('Saves 30 slots, 6 subjects.')).toBeVisible();
@@ -51,7 +56,7 @@ test('an overlap shows on its card, which can be edited, and an unread line stay
   phone,
 }) => {
   await phone.launchWith({ subject: [maths], slot: [aSlot({ subjectId: maths.id })] });
-  await phone.tap('Assistant');
+  await openAssistant(phone);
   await say(phone, 'Physics tue 10:30-12\nask about the rest');
   await expect(card(phone, /Physics/)).toContainText('Overlaps with Maths');
   await expect(phone.page.getByRole('button', { name: 'Confirm' })).toBeDisabled();
@@ -72,13 +77,13 @@ test('it asks which subject, answers a question, and offers an editor for what i
 }) => {
   const chemistry = ['Organic Chemistry', 'Physical Chemistry'].map((name) => aSubject({ name }));
   await phone.launchWith({ subject: [maths, ...chemistry] });
-  await phone.tap('Assistant');
+  await openAssistant(phone);
   await say(phone, 'attended chem');
   await audit(phone, 'assistant-pick');
   await phone.tap('Organic Chemistry');
   await phone.tap('Confirm');
 
-  await phone.tap('Assistant');
+  await openAssistant(phone);
   await say(phone, 'how is my attendance?');
   await expect(phone.text('100% overall')).toBeVisible();
   await audit(phone, 'assistant-answer');

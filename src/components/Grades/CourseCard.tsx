@@ -48,4 +48,4 @@ export function CourseCard({ control, index, attempts }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 4 }, title: { flex: 2 }, credits: { flex: 1 } });
+const styles = StyleSheet.create({ card: { gap: 4 }, title: { flex: 1 }, credits: { width: 112 } });

@@ -25,7 +25,7 @@ export function FigureRow({ figures }: { figures: readonly Figure[] }): ReactNod
           <Text variant="figure" color={color} centered>
             {value}
           </Text>
-          <Text variant="caption" color="grey" centered>
+          <Text variant="caption" color="grey" centered maxFontSizeMultiplier={1.6}>
             {label}
           </Text>
         </Stack>

@@ -6,7 +6,8 @@ import { TOUCH_TARGET } from '../../constants/theme';
 import { inWeekOf, isWithin } from '../../domain/schedule/ranges';
 import { useToday } from '../../state/clock';
 import { chunk } from '../../utils/collections';
-import { formatDate, WEEKDAY_NAMES } from '../../utils/format';
+import { shortWeekday } from '../../domain/schedule/wording';
+import { formatDate } from '../../utils/format';
 import { monthOf } from '../../utils/months';
 import { Card } from '../UI/Card';
 import { IconButton } from '../UI/IconButton';
@@ -73,7 +74,7 @@ export function MonthCalendar({
               maxFontSizeMultiplier={1.4}
               style={styles.column}
             >
-              {WEEKDAY_NAMES[weekday].slice(0, 3)}
+              {shortWeekday(weekday)}
             </Text>
           ))}
         </Inline>

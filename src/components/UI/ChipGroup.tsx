@@ -31,7 +31,7 @@ export function ChipGroup<Value extends string | number | boolean>({
       gap={options[0]?.sharesRow ? 0 : undefined}
       role={isMultiple ? 'group' : 'radiogroup'}
       aria-label={label}
-      style={{ rowGap: 0 }}
+      style={{ rowGap: 0, maxWidth: '100%' }}
     >
       {options.map(({ value, ...chip }) => (
         <Chip

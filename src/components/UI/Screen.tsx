@@ -37,7 +37,7 @@ export function Screen({ title, subtitle, actions, footer, onBack, ...body }: Pr
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="detail" color="grey">
+            <Text variant="subtitle" color="grey">
               {subtitle}
             </Text>
           ) : null}

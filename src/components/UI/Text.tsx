@@ -13,8 +13,13 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
-/** Large type grows less with the phone's text size, as the system's own titles do. */
-const MAX_SCALE: Partial<Record<Variant, number>> = { hero: 1.3, title: 1.3, figure: 1.5 };
+/** Large type and headers, which do not scroll away, grow less with the phone's text size. */
+const MAX_SCALE: Partial<Record<Variant, number>> = {
+  hero: 1.3,
+  title: 1.1,
+  figure: 1.5,
+  subtitle: 1.3,
+};
 
 export function Text({
   variant = 'body',
@@ -48,6 +53,7 @@ const variants = StyleSheet.create({
   body: { fontSize: 15, lineHeight: 21 },
   label: { fontSize: 14, fontWeight: '600' },
   detail: { fontSize: 14, lineHeight: 19 },
+  subtitle: { fontSize: 14, lineHeight: 19 },
   caption: { fontSize: 12 },
   overline: { fontSize: 13, fontWeight: '700', letterSpacing: 0.8, textTransform: 'uppercase' },
 });

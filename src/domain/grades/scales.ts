@@ -16,7 +16,7 @@ export function scaleName({ scale }: Pick<Scale, 'scale'>): string {
 }
 
 /** The scale's own table. */
-export function scaleLetters({ scale, customLetters }: Scale): GradeLetter[] {
+function scaleLetters({ scale, customLetters }: Scale): GradeLetter[] {
   return scale === 'custom' ? customLetters : PRESETS[scale].letters;
 }
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { fromPortable } from '../../../src/domain/records/check';
 import { unwrapKey, wrapKey } from '../../../src/services/sync/encryption/keyWrap';
 import { createRecordCipher } from '../../../src/services/sync/encryption/recordCipher';
-import format1 from '../../fixtures/sync-format-1.json';
+import format1 from '../../fixtures/format-1/sync.json';
 import { testDevice } from '../../support/device';
 import { aSession, aSubject } from '../../support/records';
 

@@ -15,7 +15,7 @@ jest.mock('@noble/hashes/scrypt.js', () => {
 });
 
 export const CREDENTIALS = { email: 'student@example.edu', password: 'account password' };
-export const PASSPHRASE = 'four random common words';
+const PASSPHRASE = 'four random common words';
 
 /** Retries happen only when a test moves the timers on. */
 export function holdTimers() {

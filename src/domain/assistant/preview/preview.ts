@@ -10,7 +10,7 @@ import { subjectCard, targetCard } from './subjects';
 import { isUnread, offerCard, pickCard, quoted } from './unfinished';
 import { worldAfter } from './world';
 
-export const MAX_CARDS = 200;
+const MAX_CARDS = 200;
 
 export type KeyedProposal = Pick<PreviewCard, 'key' | 'proposal' | 'quote'>;
 

@@ -10,7 +10,7 @@ import { joinDetails } from './card';
 import type { CardRow, World } from './card';
 
 /** Proposals refer to records by name, so namesakes are told apart: "Physics (PH101)". */
-export function byDistinctName<T extends { name: string; code?: string | null }>(
+function byDistinctName<T extends { name: string; code?: string | null }>(
   records: readonly T[],
 ): Map<string, T> {
   const named = new Map<string, T>();

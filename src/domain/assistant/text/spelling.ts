@@ -1,5 +1,5 @@
 /** Whether at most `slips` added, dropped, changed or swapped letters turn one word into the other. */
-export function isWithinSlips(a: string, b: string, slips: number): boolean {
+function isWithinSlips(a: string, b: string, slips: number): boolean {
   if (a === b) return true;
   if (slips === 0 || Math.abs(a.length - b.length) > slips) return false;
 

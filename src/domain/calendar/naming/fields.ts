@@ -14,7 +14,7 @@ function patternOf(field: Field): RegExp {
 }
 
 /** Each matches a label and the rest of its line, as in "Room: B12". */
-export const FIELDS: Record<Field, RegExp> = {
+const FIELDS: Record<Field, RegExp> = {
   code: patternOf('code'),
   name: patternOf('name'),
   kind: patternOf('kind'),

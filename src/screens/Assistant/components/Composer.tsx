@@ -32,7 +32,7 @@ export function Composer({ tab, input }: Props): ReactNode {
             <Text role="heading" variant="figure">
               Assistant
             </Text>
-            <Text variant="detail" color="grey" numberOfLines={1}>
+            <Text variant="subtitle" color="grey" numberOfLines={1}>
               {semester.name}
             </Text>
           </Stack>

@@ -48,7 +48,7 @@ export function ConfirmBar({ preview, isStale }: Props): ReactNode {
         aria-live="polite"
         variant="detail"
         color={blocking.length > 0 ? 'amber' : 'grey'}
-        style={styles.half}
+        style={styles.summary}
       >
         {pendingText(preview)}
       </Text>
@@ -57,7 +57,7 @@ export function ConfirmBar({ preview, isStale }: Props): ReactNode {
         icon="checkmark"
         disabled={blocking.length > 0}
         onPress={confirm}
-        style={styles.half}
+        style={styles.confirm}
       />
     </Inline>
   );
@@ -70,5 +70,6 @@ const useStyles = makeStyles((palette) => ({
     borderTopWidth: 1,
     borderColor: palette.border,
   },
-  half: { flexGrow: 1, flexBasis: 130 },
+  summary: { flexGrow: 1, flexBasis: 130 },
+  confirm: { flexGrow: 1, minWidth: 130 },
 }));

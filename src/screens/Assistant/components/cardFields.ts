@@ -1,9 +1,8 @@
-import { WEEKDAYS } from '@leeway/protocol/dates';
 import type { ChipOption } from '../../../components/UI/ChipGroup';
+import { WEEKDAY_OPTIONS } from '../../../components/weekdayOptions';
 import { KIND_OPTIONS } from '../../../constants/classKinds';
 import type { ParseContext, Proposal } from '../../../domain/assistant/proposals';
 import { MARK_OPTIONS } from '../../../domain/attendance/wording';
-import { WEEKDAY_NAMES } from '../../../utils/format';
 
 export type CardField = { name: string; label: string } & (
   | { control: 'text' | 'number' | 'date' | 'time' }
@@ -41,17 +40,7 @@ const TIME_AND_ROOM: CardField[] = [
 
 const FIELDS: Partial<Record<Proposal['intent'], CardField[]>> = {
   slot: [
-    {
-      name: 'weekday',
-      label: 'Day',
-      control: 'chips',
-      options: () =>
-        WEEKDAYS.map((value) => ({
-          value,
-          label: WEEKDAY_NAMES[value].slice(0, 3),
-          'aria-label': WEEKDAY_NAMES[value],
-        })),
-    },
+    { name: 'weekday', label: 'Day', control: 'chips', options: () => WEEKDAY_OPTIONS },
     ...TIME_AND_ROOM,
     KIND,
   ],
