@@ -4,8 +4,7 @@ import type { Tone } from '../../constants/theme';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { Stack } from './Layout';
-import { Text } from './Text';
+import { RowText } from './RowText';
 import { Touchable } from './Touchable';
 import type { TouchableProps } from './Touchable';
 
@@ -35,14 +34,7 @@ export function Row({
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
-      <Stack gap={2} grow>
-        <Text variant="strong">{title}</Text>
-        {detail ? (
-          <Text variant="detail" color="grey">
-            {detail}
-          </Text>
-        ) : null}
-      </Stack>
+      <RowText title={title} detail={detail} />
       {trailing}
     </>
   );

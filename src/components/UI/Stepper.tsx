@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from './IconButton';
-import { Inline, Stack } from './Layout';
+import { Inline } from './Layout';
+import { RowText } from './RowText';
 import { Text } from './Text';
 
 interface Props {
@@ -16,14 +17,7 @@ interface Props {
 export function Stepper({ label, detail, value, min = 0, max, onChange }: Props): ReactNode {
   return (
     <Inline gap={4}>
-      <Stack gap={2} grow>
-        <Text variant="strong">{label}</Text>
-        {detail ? (
-          <Text variant="detail" color="grey">
-            {detail}
-          </Text>
-        ) : null}
-      </Stack>
+      <RowText title={label} detail={detail} />
       <IconButton
         icon="remove"
         tone="primary"
