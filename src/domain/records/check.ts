@@ -6,7 +6,10 @@ import { RECORD_SCHEMAS } from './schemas';
 
 export class InvalidRecordError extends StudentError {}
 
-const instant = z.iso.datetime({ precision: 3 });
+/** Stamps are compared as text, and a tool that reformats JSON may write them with an offset. */
+const instant = z.iso
+  .datetime({ offset: true, abort: true })
+  .check(z.overwrite((text) => (/\.\d{3}Z$/.test(text) ? text : new Date(text).toISOString())));
 const stampSchema = z.object({
   updatedAt: instant,
   deleted: z.boolean(),

@@ -137,6 +137,7 @@ describe('reading a file', () => {
 
   it.each([
     ['a byte-order mark', (text) => `\uFEFF${text}`],
+    ['stamps written with an offset', (text) => text.replaceAll('.000Z', '+00:00')],
     ['trailing blank lines', (text) => `${text}\n\n \n`],
     [
       'indents and Windows line ends',

@@ -23,6 +23,7 @@ describe('repeat rules', () => {
     ['FREQ=WEEKLY;UNTIL=20261026T075959Z', '10-12 10-19'],
     ['FREQ=WEEKLY;UNTIL=20261026T090000', '10-12 10-19 10-26'],
     ['FREQ=WEEKLY;UNTIL=20261026', '10-12 10-19 10-26'],
+    ['FREQ=WEEKLY;COU \r\n NT=2 ', '10-12 10-19'],
     ['FREQ=DAILY;COUNT=2;', '10-12 10-13'],
     ['FREQ=MONTHLY;BYDAY=2MO', '10-12 11-09'],
   ])('%s', (rule, days) => {

@@ -36,6 +36,8 @@ export interface CalendarEvent {
 const EVENT_LINES =
   /^(UID|SEQUENCE|STATUS|SUMMARY|LOCATION|DESCRIPTION|CATEGORIES|DTSTART|DTEND|DURATION|RRULE|RDATE|EXDATE|RECURRENCE-ID)(;[^:\n]*)?:.+/gim;
 const ALARM = /^BEGIN:VALARM[^]*?(^END:VALARM|$(?![^]))/gim;
+/** Dates and rules hold no spaces, but an editor can leave one where a line was folded. */
+const SPACELESS_VALUE = /^((?:DTSTART|DTEND|RRULE|RDATE|EXDATE|RECURRENCE-ID).*:)(.*)$/gim;
 const STAMP = /^(\d{4}-\d\d-\d\d)(?:T(\d\d:\d\d):\d*(Z)?|T::)?$/;
 
 const DEFAULT_LENGTH: Minutes = 60;
@@ -105,7 +107,10 @@ function eventTextOf(event: ICAL.Component): EventText {
 
 /** Throws if the event is damaged. */
 export function parseEvent(source: string, clocks: Clocks, isOwnExport: boolean): CalendarEvent {
-  const event = componentOf(source.replace(ALARM, ''), EVENT_LINES);
+  const lines = source
+    .replace(ALARM, '')
+    .replace(SPACELESS_VALUE, (_, name: string, value: string) => name + value.replace(/\s/g, ''));
+  const event = componentOf(lines, EVENT_LINES);
   const [written] = stampsOf(event, 'dtstart', clocks, FLOATING);
   if (!written) throw new RangeError('The event has no start.');
 
