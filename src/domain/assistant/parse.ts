@@ -1,5 +1,8 @@
-import { gridAt, readGrid } from './paste/grid';
+import type { BlockReader } from './paste/block';
+import { readGrid } from './paste/grid';
+import { readLabelled } from './paste/labelled';
 import { readLines } from './paste/lines';
+import { readTable } from './paste/table';
 import type { ParseContext, QuotedProposal } from './proposals';
 import { lexiconFor } from './recognisers/scan';
 
@@ -16,6 +19,9 @@ function linesOf(text: string): string[] {
   );
 }
 
+const readBlock: BlockReader = (...place) =>
+  readTable(...place) ?? readGrid(...place) ?? readLabelled(...place);
+
 /**
  * Reads what a student typed or pasted. There is always at least one proposal, and a complete one
  * only where every word was accounted for.
@@ -31,15 +37,12 @@ export function parseSentence(text: string, context: ParseContext): QuotedPropos
   const blocks: QuotedProposal[][] = [];
   let unread = 0;
   for (let at = 0; at < lines.length;) {
-    const grid = gridAt(lines, at, lexicon);
-    if (grid) {
-      blocks.push(
-        readLines(lines.slice(unread, at), lexicon, context),
-        readGrid(grid, lexicon, context),
-      );
-      unread = at + grid.height;
+    const block = readBlock(lines, at, lexicon, context);
+    if (block) {
+      blocks.push(readLines(lines.slice(unread, at), lexicon, context), block.proposals);
+      unread = at + block.height;
     }
-    at += grid?.height ?? 1;
+    at += block?.height ?? 1;
   }
 
   const proposals = [...blocks, readLines(lines.slice(unread), lexicon, context)].flat();

@@ -19,6 +19,21 @@ describe('reasons and chatter', () =>
     how bad is my attendance => ask attendance
   `));
 
+describe('words that qualify a day or a name', () =>
+  itReads(`
+    bio mon to wed except tue 9-10 => slot Biology Mon 09:00-10:00 | slot Biology Wed 09:00-10:00
+    bio on sat not fri, 9-10 => slot Biology Sat 09:00-10:00
+    missed bio on Mon 1/3 => mark missed Biology 03-01
+    holiday 23 march (tue) => holiday 03-23
+    missed bio on Tue 1/3 => editor mark missed Biology
+    extra bio tonight 7-8 => extraClass Biology 03-10 19:00-20:00
+    bio thursday nites 6-8 => editor slot Biology Thu 18:00-20:00
+    5G Networks fri 1-3 => slot +5G Networks Fri 13:00-15:00
+    attended neither bio nor eco => mark missed Biology 03-10 | mark missed Economics 03-10
+    bio has had 30 classes and i missed 3 => openingCount Biology 27/30
+    add a 3 credit subject called Ethics => subject Ethics 3
+  `));
+
 describe('a word before the verb that it does not know', () =>
   itSavesNothingFor(`
     Sam missed bio

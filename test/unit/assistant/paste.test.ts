@@ -32,12 +32,43 @@ it.each(
       'Time\tMon 8 Mar\tTue 9 Mar\n9-10\tBiology\t\n10-11\tEconomics G7\tMathematics',
     commas: 'Day,9-10,10-11\nMon,Biology,Economics G7\nTue,,Mathematics',
     'commas within a cell': 'Day,9-10,10-11\nMon,"Biology","Economics, G7"\nTue,,Mathematics',
+    'every cell quoted':
+      '"Day","9-10","10-11"\n"Mon","Biology","Economics G7"\n"Tue","","Mathematics"',
+    'numbered periods':
+      '\t1\t2\nDay\tI (9-10)\tII (10-11)\nMo\tBiology\tEconomics G7\nTu\tx\tMathematics',
+    'starts and ends apart':
+      'No\tStart\tEnd\tM\tT\n1\t9:00\t10:00\tBiology\t\n2\t10:00\t11:00\tEconomics G7\tMathematics',
+    teachers:
+      '\t9-10\t10-11\nMon\tBiology (Dr. A. Bee)\tEconomics / Mr Cee Dee / G7\nTue\t\tMA202-003',
+    'named columns, in any order':
+      'Room,Instructor,End,Start,Day,Code,Course\n,Staff,10.00,9.00,Mon,,Biology\nG7,"May, A",11.00,10.00,,HS200,Economics\nTBA,,11.00,10.00,Tue,MA202,Engg Maths',
+    'labelled lines':
+      'Biology\nDays & Times: Mo 9:00AM - 10:00AM\nInstructor: Staff\n\nCourse: Economics\nDay: Monday\nStart: 10am\nEnd: 11am\nRoom: G7\nCourse: MA202\nDay: Tuesday\nTime: 10am\nDuration: 1 hr',
+    'a line for each detail':
+      'Monday\n9-10\nBiology\n10-11\nEconomics\nRoom G7\n11-12\nLunch\nTuesday\n10-11\nMathematics',
+    'a chat':
+      '08/03/2027, 20:41 - Me: Monday\n08/03/2027, 20:41 - Me: bio 9-10, eco 10-11 G7\n[20:42, 08/03/2027] Me: tue maths 10-11',
     semicolons: ';9-10;10-11\nMon;Biology;Economics G7\nTue;;Mathematics',
     Markdown:
       '| | 9-10 | 10-11 |\n|---|:-:|---|\n| Mon | Biology | Economics G7 |\n| Tue | | Mathematics |',
   }),
 )('reads the same week from %s', (_, text) => {
   expect(gistsOf(text).sort()).toEqual(WEEK);
+});
+
+it('takes a named column at its word', () => {
+  expect(
+    gistsOf('Code\tTitle\tType\tDays\tTime\tVenue\nLW101\tLaw and Order\tPractical\tMW\t2-4\t1.12'),
+  ).toEqual([
+    'slot +Law and Order LW101 Mon 14:00-16:00 lab @1.12',
+    'slot +Law and Order LW101 Wed 14:00-16:00 lab @1.12',
+  ]);
+});
+
+it('does not stretch a period over a lunch hour that has no column', () => {
+  expect(gistsOf('\t10am\t11am\t2pm\t3pm\nMon\t\tbio\t\t')).toEqual([
+    'slot Biology Mon 11:00-12:00',
+  ]);
 });
 
 it('shows each line and cell that it cannot read', () => {

@@ -7,17 +7,13 @@ import {
   weekdayOnOrAfter,
 } from '@leeway/protocol/dates';
 import type { DateRange, LocalDate, Weekday } from '@leeway/protocol/dates';
-import { is } from '../recognisers/facts';
 import type { SpokenDay } from '../recognisers/facts';
 import type { Clause } from './clause';
+import { isBareWeekday, takeExceptedDays, takeSpokenRanges } from './spokenRanges';
+import type { SpokenRange } from './spokenRanges';
 
 /** Which way a day such as "Monday" is sought from today. */
 export type Outlook = 'back' | 'ahead' | 'nearest';
-
-interface SpokenRange {
-  from: SpokenDay;
-  until?: SpokenDay;
-}
 
 type WrittenDay = Extract<SpokenDay, { form: 'written' }>;
 
@@ -62,13 +58,12 @@ function writtenDate(
   );
   const dates = day.month && inSemester.length > 0 ? inSemester : all;
   const back = dates.filter((date) => date <= anchor).at(-1);
-  const date = choose(
+  return choose(
     back,
     dates.find((other) => other >= anchor),
     anchor,
     outlook,
   );
-  return date && (!day.weekday || day.weekday === weekdayOf(date)) ? date : undefined;
 }
 
 /** Undefined for a date that does not exist, or is not on the weekday given with it. */
@@ -79,8 +74,13 @@ export function dateOf(
   anchor = clause.today,
 ): LocalDate | undefined {
   const { today } = clause;
-  if (day.form === 'relative') return addDays(today, day.days);
-  if (day.form === 'written') return writtenDate(day, clause, anchor, outlook);
+  if (day.form === 'relative' || day.form === 'written') {
+    const date =
+      day.form === 'relative'
+        ? addDays(today, day.days)
+        : writtenDate(day, clause, anchor, outlook);
+    return date && (!day.weekday || day.weekday === weekdayOf(date)) ? date : undefined;
+  }
 
   const onOrAfter = (date: LocalDate, days: number): LocalDate =>
     weekdayOnOrAfter(addDays(date, days), day.weekday);
@@ -89,37 +89,6 @@ export function dateOf(
   if (day.which === 'next') return onOrAfter(today, 1);
   if (day.which === 'this' && outlook !== 'ahead') return onOrAfter(mondayOf(today), 0);
   return choose(onOrAfter(anchor, -6), onOrAfter(anchor, 0), anchor, outlook);
-}
-
-export function isBareWeekday(
-  day: SpokenDay,
-): day is Extract<SpokenDay, { form: 'weekday' }> & { which: undefined } {
-  return day.form === 'weekday' && !day.which;
-}
-
-function takeSpokenRanges(clause: Clause): SpokenRange[] {
-  const facts = clause.left('day');
-  clause.use(facts);
-  // In "Mon and Tue last week", the week is that of both.
-  const week = facts.map(({ day }) => day).find((day) => day.form === 'inWeek');
-  const ranges: SpokenRange[] = [];
-
-  facts.forEach((fact, index) => {
-    const day = week && isBareWeekday(fact.day) ? { ...week, weekday: fact.day.weekday } : fact.day;
-    const reach = clause.beside(fact, -1)?.word === 'the' ? 2 : 1;
-    const joint = clause.beside(fact, -reach);
-    const isJoined = is(joint, 'to', 'dash') || (is(joint, 'and') && clause.has('between'));
-    const open = ranges.at(-1);
-    if (isJoined && open && !open.until && clause.beside(fact, -reach - 1) === facts[index - 1])
-      open.until = day;
-    else if (is(joint, 'to') && /til|upto/.test(joint.word))
-      ranges.push({ from: { form: 'relative', days: 0 }, until: day });
-    else ranges.push({ from: day });
-  });
-  // "Mon-Wed-Fri" is a list.
-  const isDashedList =
-    facts.length > 2 && facts.slice(1).every((fact) => is(clause.beside(fact, -1), 'dash'));
-  return isDashedList ? facts.map(({ day }) => ({ from: day })) : ranges;
 }
 
 function rangeOf(
@@ -150,6 +119,9 @@ export interface NamedDate {
 
 /** Each date named. Null if one is no real date, a range runs backwards, or there are too many. */
 export function takeDates(clause: Clause, outlook: Outlook): NamedDate[] | null {
+  const excepted = takeExceptedDays(clause);
+  const isMeant = ({ date }: NamedDate): boolean =>
+    excepted.every((day) => dateOf(day, clause, 'nearest', date) !== date);
   const ranges = takeRanges(clause, outlook);
   const isUsable = ({ from, until }: DateRange): boolean =>
     from <= until && dayNumber(until) - dayNumber(from) < MAX_LISTED_DATES;
@@ -159,7 +131,8 @@ export function takeDates(clause: Clause, outlook: Outlook): NamedDate[] | null 
       ? [{ date: range.from }]
       : eachDate(range).map((date) => ({ date, inRange: true })),
   );
-  return [...new Map(dates.map((named) => [named.date, named])).values()];
+  const meant = [...new Map(dates.map((named) => [named.date, named])).values()].filter(isMeant);
+  return meant.length === 0 && dates.length > 0 ? null : meant;
 }
 
 /** The weekdays of a weekly class. Any other kind of day is left in the clause. */

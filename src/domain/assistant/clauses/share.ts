@@ -53,7 +53,10 @@ const lendDays: Loan = (clause, neighbour, isLater) => {
 };
 
 const lendSubject: Loan = (clause, neighbour, isLater) => {
-  if (rolesIn(clause).includes('subject') || hasAny(clause, 'all', 'campus', 'no', 'classes'))
+  if (
+    rolesIn(clause).includes('subject') ||
+    hasAny(clause, 'all', 'campus', 'no', 'classes', 'free', 'holiday')
+  )
     return [];
   const fits = isMark(clause)
     ? isMark(neighbour)

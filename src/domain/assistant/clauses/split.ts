@@ -82,7 +82,9 @@ function continues(clause: readonly Fact[], piece: readonly Fact[]): boolean {
   const hasVerb = rolesIn(piece).includes('verb');
   // In "Sam missed maths", the unknown word is no class of its own, and must not be let go.
   const lacksClass = hasAny(clause, ...STATUSES) && !hasAny(clause, 'subject', 'time', 'all');
-  if (lacksClass && !hasVerb && !is(piece[0], ...SEPARATORS)) return true;
+  // Nor is the unknown word of "maths Thursday nites 6-8".
+  const lacksTime = !hasAny(clause, 'time') && hasAny(piece, 'time') && !hasAny(piece, 'subject');
+  if ((lacksClass || lacksTime) && !hasVerb && !is(piece[0], ...SEPARATORS)) return true;
   if (hasAny(clause, 'move')) return !hasVerb && !hasAny(piece, 'subject');
   if (hasAny(clause, 'newSubject'))
     return !is(piece[0], ...SEPARATORS) || !rolesIn(piece).includes('subject');

@@ -65,7 +65,8 @@ export function readOpeningCount(clause: Clause): Proposal[] {
       ? [{ intent: 'editor', editor: 'openingCount', subject: soleName(fact) }]
       : [{ intent: 'unknown' }];
   }
-  if (count.part > count.of) return refuse('outOfRange', 'That is more classes than were held.');
+  if (count.part < 0 || count.part > count.of)
+    return refuse('outOfRange', 'That is more classes than were held.');
 
   const attended = is(status, 'missed') ? count.of - count.part : count.part;
   const includesToday = clause.has('withToday') || undefined;

@@ -129,7 +129,7 @@ export function readMarks(clause: Clause): Proposal[] {
 
   const isPresentTense = clause.facts.some(
     ({ type, word }) =>
-      (type === 'missed' && word === 'miss') || (type === 'attended' && word === 'go'),
+      (type === 'missed' && /^(miss|dontgo)$/.test(word)) || (type === 'attended' && word === 'go'),
   );
   const isUndatedPlan =
     (clause.has('future') && status !== 'cancelled') ||

@@ -1,7 +1,8 @@
 import { mondayOf, weekdayOnOrAfter } from '@leeway/protocol/dates';
 import type { LocalDate } from '@leeway/protocol/dates';
 import { Clause } from '../clauses/clause';
-import { dateOf, isBareWeekday } from '../clauses/days';
+import { dateOf } from '../clauses/days';
+import { isBareWeekday } from '../clauses/spokenRanges';
 import { forSubject, soleName } from '../clauses/subjects';
 import { endsBeforeStart, takeTimes } from '../clauses/times';
 import type { Proposal } from '../proposals';

@@ -1,6 +1,7 @@
 import { Clause } from '../clauses/clause';
 import { MAX_CLAUSE_FACTS, rolesIn } from '../clauses/roles';
-import { dateOf, isBareWeekday } from '../clauses/days';
+import { dateOf } from '../clauses/days';
+import { isBareWeekday } from '../clauses/spokenRanges';
 import type { ParseContext, Proposal } from '../proposals';
 import { is, QUESTION_OPENERS, STATUSES } from '../recognisers/facts';
 import type { Fact } from '../recognisers/facts';

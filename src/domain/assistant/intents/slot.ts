@@ -1,7 +1,8 @@
 import { CLASS_KINDS } from '@leeway/protocol/classes';
 import type { ClassKind } from '@leeway/protocol/classes';
 import type { Clause } from '../clauses/clause';
-import { isBareWeekday, takeDates, takeWeekdays } from '../clauses/days';
+import { takeDates, takeWeekdays } from '../clauses/days';
+import { isBareWeekday } from '../clauses/spokenRanges';
 import { forSubject, isCourseCode, soleName, takeNewName } from '../clauses/subjects';
 import { endsBeforeStart, takeTimes } from '../clauses/times';
 import type { ClassFields, Proposal } from '../proposals';

@@ -1,98 +1,90 @@
-import { minutesOfDay } from '@leeway/protocol/dates';
-import { Clause } from '../clauses/clause';
 import { hasAny } from '../clauses/roles';
 import { withBorrowed } from '../clauses/share';
-import { takeTimes } from '../clauses/times';
 import { readClause } from '../intents/readClause';
 import type { ParseContext, QuotedProposal } from '../proposals';
 import { implied, is } from '../recognisers/facts';
-import type { Fact, FactOf } from '../recognisers/facts';
 import { scan } from '../recognisers/scan';
 import type { Lexicon } from '../recognisers/scan';
 import { recognise } from '../recognisers/settle';
+import type { BlockReader } from './block';
+import { cellsOf, delimiterOf, isEmptyCell, SPACES } from './cells';
+import { labelOf, periodLengths, rowLabelOf, withThursday } from './gridLabels';
+import type { Label, Labels } from './gridLabels';
 
-/** What heads a row or a column. */
-type Label = FactOf<'day' | 'time'>;
+const MAX_LABEL_CELLS = 3;
 
-const DELIMITERS = [/\t/, /\|/, /;/, /,/, / {2,}/];
-const EMPTY_CELL = /^[\s\-–—_.:*=]*$|^\s*(x+|na|holiday)\s*$/i;
-
-export interface Grid {
-  /** How many lines it takes up, with its header. */
-  height: number;
-  columns: (Label | undefined)[];
-  rows: { line: string; label: Label | undefined; cells: string[] }[];
+interface Header {
+  delimiter: RegExp;
+  /** How many cells of a row come before its classes. */
+  labelCells: number;
+  columns: Labels;
+  across: Label['type'];
 }
 
-function labelOf(cell: string, lexicon: Lexicon): Label | undefined {
-  const facts = scan(cell, lexicon);
-  const [label, another] = facts.filter((fact) => is(fact, 'day', 'time'));
-  const saysMore = facts.some((fact) => is(fact, 'subject', 'word') && fact.word !== 'hour');
-  if (another || saysMore) return undefined;
-  // "Mon 11 Jan" heads Mondays.
-  const weekday = is(label, 'day') && label.day.form !== 'relative' && label.day.weekday;
-  return weekday ? { ...label, day: { form: 'weekday', weekday } } : label;
+interface Row {
+  line: string;
+  label: Label | undefined;
+  cells: string[];
 }
 
-function cellsOf(line: string, delimiter: RegExp): string[] {
-  const keptWhole = line.replace(/"[^"]*"/g, (quoted) => quoted.split(delimiter).join(' '));
-  return (delimiter === DELIMITERS[0] ? line : keptWhole).replace(/^\s*\|/, '').split(delimiter);
-}
+function headerOf(line: string, lexicon: Lexicon): Header | null {
+  const delimiter = delimiterOf(line);
+  if (!delimiter) return null;
+  const cells = cellsOf(line, delimiter);
+  const labels = cells.map((cell) => labelOf(cell, lexicon));
+  const corner = labels.findIndex(Boolean);
+  const named = labels.filter((label) => label !== undefined);
+  const [first] = named;
+  if (!first || corner > MAX_LABEL_CELLS || named.some(({ type }) => type !== first.type))
+    return null;
 
-/** The grid whose header is at `start`, with the days down or across. */
-export function gridAt(lines: readonly string[], start: number, lexicon: Lexicon): Grid | null {
-  const header = lines[start] ?? '';
-  const delimiter = DELIMITERS.find((candidate) => candidate.test(header));
-  if (!delimiter || start + 1 >= lines.length) return null;
-
-  const headerCells = cellsOf(header, delimiter);
-  const labels = headerCells.map((cell) => labelOf(cell, lexicon));
+  // One day or time among other cells is a class or a grade on a row of its own.
+  const isLone = named.length === 1 && (corner > 1 || first.text.length <= 2);
+  if (isLone || named.length * 2 <= cells.slice(corner).filter(Boolean).length) return null;
   // A paste often loses the empty corner.
-  const hasCorner = !labels[0];
-  const columns = labels.slice(hasCorner ? 1 : 0);
-  const named = columns.filter((label) => label !== undefined);
-  const across = named[0]?.type;
-  const filled = headerCells.slice(hasCorner ? 1 : 0).filter((cell) => cell.trim());
-  if (named.some(({ type }) => type !== across) || named.length * 2 <= filled.length) return null;
+  const labelCells = Math.max(corner, 1);
+  return { delimiter, labelCells, columns: withThursday(labels.slice(corner)), across: first.type };
+}
 
-  const rows: Grid['rows'] = [];
-  for (let at = start + 1; at < lines.length; at += 1) {
-    const line = lines[at] ?? '';
-    const [head = '', ...cells] = cellsOf(line, delimiter);
-    const label = labelOf(head, lexicon);
+function rowsFrom(
+  lines: readonly string[],
+  start: number,
+  header: Header,
+  lexicon: Lexicon,
+): Row[] {
+  const { delimiter, labelCells, columns, across } = header;
+  const rows: Row[] = [];
+  for (let line = lines[start]; line !== undefined; line = lines[start + rows.length]) {
+    const cells = cellsOf(line, delimiter);
+    const label = rowLabelOf(cells.splice(0, labelCells), lexicon);
     const isNextHeader = label?.type === across || (!label && labelOf(cells[0] ?? '', lexicon));
     if (isNextHeader || (cells.length === 0 && !label && line.trim())) break;
     // Spaces do not show which cell of a short row is the empty one.
-    const isAligned = delimiter !== DELIMITERS.at(-1) || cells.length === columns.length;
+    const isAligned = delimiter !== SPACES || cells.length === columns.length;
     rows.push({ line, label: isAligned ? label : undefined, cells });
   }
-  return rows.length > 0 ? { height: rows.length + 1, columns, rows } : null;
+  return rows;
 }
 
-/** Where a header gives only starts, a period runs to the next, and the last as long as the one before. */
-function lengthAt(
-  labels: readonly (Label | undefined)[],
-  index: number,
-  context: ParseContext,
-): Fact[] {
-  const label = labels[index];
-  if (!is(label, 'time') || label.end) return [];
-  const [own, other] = [label, labels[index + 1] ?? labels[index - 1]].map(
-    (time) => time && takeTimes(new Clause([time], context)).start,
-  );
-  return own && other
-    ? [implied({ type: 'minutes', value: Math.abs(minutesOfDay(other) - minutesOfDay(own)) })]
-    : [];
+/** Timetables write "LUNCH" down a column or along a row, a letter to each cell. */
+function spellsBreak(cells: readonly (string | undefined)[]): boolean {
+  return /^(lunch|break|recess)$/i.test(cells.join(''));
 }
 
-export function readGrid(
-  { columns, rows }: Grid,
+function readRows(
+  rows: Row[],
+  columns: Labels,
   lexicon: Lexicon,
   context: ParseContext,
 ): QuotedProposal[] {
-  const rowLabels = rows.map(({ label }) => label);
+  const labels = withThursday(rows.map(({ label }) => label));
+  const lengths = { across: periodLengths(columns, context), down: periodLengths(labels, context) };
+  const week = rows.slice(0, 7);
+  const isBreak = columns.map((_, column) => spellsBreak(week.map(({ cells }) => cells[column])));
 
-  return rows.flatMap(({ line, label, cells }, row): QuotedProposal[] => {
+  return rows.flatMap(({ line, cells }, row): QuotedProposal[] => {
+    const label = labels[row];
+    if (spellsBreak(cells)) return [];
     if (!label) {
       const isBlank = scan(line, lexicon).every((fact) =>
         is(fact, 'free', 'holiday', 'dash', 'comma', 'stop', 'filler'),
@@ -101,17 +93,24 @@ export function readGrid(
     }
     return cells.flatMap((cell, column): QuotedProposal[] => {
       const heading = columns[column];
-      if (EMPTY_CELL.test(cell)) return [];
-      const quote = [label.text, heading?.text, cell.trim()].filter(Boolean).join(' ');
+      if (isEmptyCell(cell) || isBreak[column]) return [];
+      const quote = [label.text, heading?.text, cell].filter(Boolean).join(' ');
       if (!heading)
         return hasAny(scan(cell, lexicon), 'free', 'holiday') ? [] : [{ intent: 'unknown', quote }];
 
-      const length = [...lengthAt(columns, column, context), ...lengthAt(rowLabels, row, context)];
       const facts = withBorrowed(
         recognise(cell, lexicon, [label, heading, implied({ type: 'stop' })]),
-        length,
+        [lengths.across[column] ?? [], lengths.down[row] ?? []].flat(),
       );
       return readClause(facts, context).map((proposal) => ({ ...proposal, quote }));
     });
   });
 }
+
+/** Times one way and days the other, with a class in each cell. */
+export const readGrid: BlockReader = (lines, start, lexicon, context) => {
+  const header = start + 1 < lines.length && headerOf(lines[start] ?? '', lexicon);
+  const rows = header ? rowsFrom(lines, start + 1, header, lexicon) : [];
+  if (!header || rows.every(({ label }) => !label)) return null;
+  return { height: rows.length + 1, proposals: readRows(rows, header.columns, lexicon, context) };
+};

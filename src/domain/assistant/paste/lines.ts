@@ -1,19 +1,17 @@
-import { isBareWeekday } from '../clauses/days';
 import { hasAny, MAX_CLAUSE_FACTS, roleOf, rolesIn, stretchOf } from '../clauses/roles';
 import type { Role } from '../clauses/roles';
 import { shareFacts, withBorrowed } from '../clauses/share';
 import { splitClauses } from '../clauses/split';
+import { isBareWeekday } from '../clauses/spokenRanges';
 import { readClause } from '../intents/readClause';
 import type { ParseContext, QuotedProposal } from '../proposals';
 import { is, SEPARATORS, STATUSES } from '../recognisers/facts';
 import type { Fact } from '../recognisers/facts';
 import type { Lexicon } from '../recognisers/scan';
-import { recognise } from '../recognisers/settle';
 import { textOf } from '../text/tokens';
+import { rowsOf } from './fragments';
 
 type Facts = readonly Fact[];
-
-const BULLET = /^\s*(?:[-*•>#]+|\d{1,2}[.)])\s+/;
 
 /** What a heading can be, and which clauses below it take it up. */
 const HEADINGS: Partial<Record<Role, (clause: Facts) => boolean>> = {
@@ -65,9 +63,7 @@ export function readLines(
   context: ParseContext,
 ): QuotedProposal[] {
   const headings = new Map<Role, Facts>();
-  const rows = lines
-    .filter((line) => /[^\s\-=_*|:]/.test(line))
-    .map((line) => ({ line, facts: recognise(line.replace(BULLET, ''), lexicon) }));
+  const rows = rowsOf(lines, lexicon);
   const isTimetable = rows.some(({ facts }) => hasAny(facts, 'time'));
 
   return rows.flatMap(({ line, facts }, row) => {

@@ -20,6 +20,11 @@ function labelled(first: string, second: string): string[] {
   ];
 }
 
+/** "30 classes so far and I missed 3". */
+function ofClasses(verb: string): string {
+  return `{whole} ${CLASSES} ${HELD}? so? far? ,|and? i|ive? ${verb} {whole2}`;
+}
+
 const first = (got: Captured): number => Number(got('whole'));
 const second = (got: Captured): number => Number(got('whole2'));
 
@@ -29,10 +34,13 @@ export const AMOUNT_ROWS: PhraseRow[] = [
     type: 'percent',
     value: Number(got('number')),
   })),
-  ...rows([`{number} ~-? ${CREDITS} hours|hrs|points?`, `${CREDITS} :|=? {number}`], (got) => ({
-    type: 'credits',
-    value: Number(got('number')),
-  })),
+  ...rows(
+    [`{number} ~-? ${CREDITS} hours|hrs|points?`, `${CREDITS} :|=? {number} !${CREDITS}`],
+    (got) => ({
+      type: 'credits',
+      value: Number(got('number')),
+    }),
+  ),
   ...rows([`{whole} ~, ~5 ${CREDITS}`], (got) => ({ type: 'credits', value: first(got) + 0.5 })),
   ...rows(['{whole} -? day|days'], (got) => ({ type: 'dayCount', value: first(got) })),
   ...rows(['{whole} -? week|weeks', 'a week'], (got) => ({
@@ -48,7 +56,12 @@ export const AMOUNT_ROWS: PhraseRow[] = [
     (got) => ({ type: 'count', part: first(got), of: second(got) }),
   ),
   ...rows([`out of the? {whole} ${HELD}?`], (got) => ({ type: 'outOf', value: first(got) })),
-  ...rows(labelled(HELD, ATTENDED), (got) => ({
+  ...rows([...labelled(HELD, MISSED), ofClasses(MISSED)], (got) => ({
+    type: 'count',
+    part: first(got) - second(got),
+    of: first(got),
+  })),
+  ...rows([...labelled(HELD, ATTENDED), ofClasses(ATTENDED)], (got) => ({
     type: 'count',
     part: second(got),
     of: first(got),

@@ -28,6 +28,18 @@ export function codeAt(tokens: readonly Token[], start: number): Match<Meaning[]
   return isCode ? { length: run.length, value: [{ type: 'code' }] } : null;
 }
 
+/** How many tokens from `at` on only number a course's section, as in "MATH152-003". */
+export function sectionLength(
+  tokens: readonly Token[],
+  at: number,
+  claim: (at: number) => number,
+): number {
+  const [number, dash, section] = tokens.slice(at - 1, at + 2);
+  const isJoined =
+    number?.shape === 'number' && dash?.word === '-' && !dash.gap && section?.gap === '';
+  return isJoined && /^0\d\d?$/.test(section.word) && claim(at + 1) <= 1 ? 2 : 0;
+}
+
 /** After "room", even "2-14" is a room. */
 export function numberedRoomAt(
   tokens: readonly Token[],

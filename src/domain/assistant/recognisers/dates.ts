@@ -54,14 +54,15 @@ const WEEKS = [
 ] as const;
 
 export const DATE_ROWS: PhraseRow[] = [
-  ['today|todays|tdy|tday|tod|tonight', () => relative(0)],
+  ['today|todays|tdy|tday|tod', () => relative(0)],
+  ['tonight', () => [...relative(0), { type: 'evening' }]],
   ['earlier today', () => relative(0)],
   ['this morning', () => [...relative(0), { type: 'morning' }]],
   ['this afternoon|evening|arvo', () => [...relative(0), { type: 'evening' }]],
   ['{day} ~day', (got) => (got('day') === '2' ? relative(0) : null)],
   ['{day} ~moro|morrow|mrw', (got) => (got('day') === '2' ? relative(1) : null)],
   [YESTERDAY, () => relative(-1)],
-  ['last night', () => relative(-1)],
+  ['last night', () => [...relative(-1), { type: 'evening' }]],
   [TOMORROW, () => relative(1)],
   ...['day', 'the day'].flatMap((day): PhraseRow[] => [
     [`${day} before ${YESTERDAY}`, () => relative(-2)],

@@ -5,7 +5,7 @@ import type { Cue } from '../vocabulary/cues';
 
 /** A day as it was said. Which date that is depends on whether the sentence looks back or ahead. */
 export type SpokenDay =
-  | { form: 'relative'; days: number }
+  | { form: 'relative'; days: number; weekday?: Weekday }
   | { form: 'weekday'; weekday: Weekday; which?: 'last' | 'this' | 'next' }
   | { form: 'inWeek'; weekday: Weekday; weeks: number }
   | { form: 'written'; day: number; month?: number; year?: number; weekday?: Weekday };

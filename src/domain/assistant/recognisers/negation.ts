@@ -18,9 +18,14 @@ export function withNegations(original: readonly Fact[]): Fact[] {
     // "Didn't attend maths or physics" is about both.
     if (statusAt === negatedAt && /^n?or$/.test(fact.word))
       facts[index] = reread(fact, { type: 'and' });
+    const status = facts[statusAt];
+    if (fact.word === 'neither' && index - statusAt <= 2 && is(status, 'attended', 'missed')) {
+      facts[statusAt] = reread(status, { type: OPPOSITE[status.type] });
+      facts[index] = reread(fact, { type: 'filler' });
+      negatedAt = statusAt;
+    }
     if (!is(fact, 'not', 'nothing', 'no')) return;
 
-    const status = facts[statusAt];
     const ahead = facts.slice(index + 1, index + 1 + REACH);
     const nextAt = index + 1 + ahead.findIndex((other) => !is(other, 'filler', 'to'));
     const next = facts[nextAt];

@@ -8,13 +8,14 @@ import { WEEKDAY_WORDS } from '../vocabulary/calendar';
 import { CORRECTED_WORDS, CUE_PHRASES, UNCORRECTED_WORDS } from '../vocabulary/cues';
 import { ROOM_LABELS } from '../vocabulary/places';
 import { AMOUNT_ROWS } from './amounts';
-import { codeAt, gradeAt, numberedRoomAt } from './codes';
+import { codeAt, gradeAt, numberedRoomAt, sectionLength } from './codes';
 import { DATE_ROWS } from './dates';
 import { implied } from './facts';
 import type { Fact, Meaning, PhraseRow } from './facts';
 import { NameIndex } from './names';
 import { isInitials, looseSubjectAt, subjectNames } from './subjects';
 import type { SubjectName } from './subjects';
+import { teacherAt } from './teachers';
 import { TIME_ROWS } from './times';
 
 /** What the recognisers look words up in. */
@@ -87,7 +88,9 @@ function readingAt(
   const claim = (index: number): number => phraseAt(index)?.length ?? 0;
   // "Maths 2" is not what "maths 2-3pm" names.
   const mayEndAt = (index: number): boolean =>
-    tokens[index]?.shape !== 'number' || claim(index) <= 1 || tokens[index].gap === '';
+    tokens[index]?.shape !== 'number' ||
+    claim(index) <= Math.max(1, claim(index + 1)) ||
+    tokens[index].gap === '';
   const phrase = phraseAt(at);
   const subject = lexicon.exactSubjects.matchAt(tokens, at, mayEndAt);
   const semester = lexicon.semesters.matchAt(tokens, at, mayEndAt);
@@ -100,7 +103,7 @@ function readingAt(
 
   return longest<Meaning[]>([
     subject && {
-      length: subject.length,
+      length: subject.length + sectionLength(tokens, at + subject.length, claim),
       value: [{ type: 'subject', names: subject.value, isWhole: true }],
     },
     phrase,
@@ -108,6 +111,12 @@ function readingAt(
     semester && { length: semester.length, value: [{ type: 'semester', name: semester.value[0] }] },
     gradeAt(lexicon.letters, tokens, at),
     loose,
+    teacherAt(
+      tokens,
+      at,
+      (index) =>
+        claim(index) > 0 || looseSubjectAt(lexicon.subjects, tokens, index, claim) !== null,
+    ),
     isKnownWord || (subject && claim(at + subject.length) > 1) ? null : codeAt(tokens, at),
   ]);
 }

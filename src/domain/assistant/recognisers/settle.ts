@@ -2,7 +2,7 @@ import type { Weekday } from '@leeway/protocol/dates';
 import { isCapitalised } from '../text/tokens';
 import { WEEKDAY_CODES } from '../vocabulary/calendar';
 import { NAME_OPENERS } from '../vocabulary/courses';
-import { TEACHER_TITLES } from '../vocabulary/cues';
+import { withDatedWeekdays } from './datedWeekdays';
 import { implied, is, reread, SEPARATORS, STATUSES } from './facts';
 import type { Fact, FactType, Meaning } from './facts';
 import { withNegations } from './negation';
@@ -149,7 +149,7 @@ const cueAsName: Rule = (fact, { near }) => {
 /** The first word of "IT Workshop", and the last of "new subject Law and Order". */
 const capitalisedAsName: Rule = (fact, { near, lineHas }) => {
   if (
-    !is(fact, 'filler', 'doubt', 'attendance', 'add', 'free') ||
+    !is(fact, 'filler', 'doubt', 'attendance', 'add', 'free', 'class', 'ordinal') ||
     !isCapitalised(fact) ||
     fact.word.length < 2
   )
@@ -159,7 +159,7 @@ const capitalisedAsName: Rule = (fact, { near, lineHas }) => {
   const isInitials = isShouted(fact) && is(next, 'word') && !isShouted(next);
   const isInName =
     lineHas('newSubject', 'credits') &&
-    is(previous, 'newSubject', 'word', 'and', 'link', 'at') &&
+    is(previous, 'newSubject', 'add', 'word', 'and', 'link', 'at') &&
     !isShouted(fact) &&
     !/^(code|with|worth)$/.test(fact.word);
   return isInitials || isInName ? [{ type: 'word' }] : null;
@@ -175,11 +175,13 @@ const leadingVerbAsQuestion: Rule = (fact, { near }) => {
     : null;
 };
 
-/** Leeway keeps no teachers, so "Dr Rao" is read and let go. */
-const teacherAsFiller: Rule = (fact, { near }) => {
-  const isTitle = (other: Fact | undefined): boolean =>
-    is(other, 'word', 'filler') && TEACHER_TITLES.has(other.word);
-  return is(fact, 'word') && (isTitle(fact) || isTitle(near(-1))) ? [{ type: 'filler' }] : null;
+/** The "20th" of "20th century lit" is no date, and the "5G" of "5G Networks" is no room. */
+const numeralAsName: Rule = (fact, { near }) => {
+  if (!/^\d+[a-z]+$/.test(fact.word)) return null;
+  const next = near(1);
+  const opens = (name: string): boolean => name.toLowerCase().startsWith(`${fact.word} `);
+  if (is(next, 'subject') && next.names.every(opens)) return [{ type: 'filler' }];
+  return /^\d[dg]$/.test(fact.word) && is(next, 'word') ? [{ type: 'word' }] : null;
 };
 
 const butAsExcept: Rule = (fact, { near, lineHas }) => {
@@ -210,7 +212,7 @@ const negativeAmount: Rule = (fact, { near }) => {
 /** "Maths MA101" names one subject. */
 const repeatedSubject: Rule = (fact, { near }) => {
   if (!is(fact, 'subject')) return null;
-  const previous = near(is(near(-1), 'dash') ? -2 : -1);
+  const previous = near(is(near(-1), 'dash') || near(-1)?.text === '|' ? -2 : -1);
   const next = near(1);
   const narrows = (other: Fact | undefined): boolean =>
     is(other, 'subject') &&
@@ -231,7 +233,7 @@ const RULES = [
   cueAsName,
   capitalisedAsName,
   leadingVerbAsQuestion,
-  teacherAsFiller,
+  numeralAsName,
   butAsExcept,
   gotAsFiller,
   negativeAmount,
@@ -260,7 +262,7 @@ export function recognise(line: string, lexicon: Lexicon, given: readonly Fact[]
   const scanned = [...given, ...scan(line, lexicon)];
   const present = new Set(scanned.map(({ type }) => type));
   const lineHas = (...types: FactType[]): boolean => types.some((type) => present.has(type));
-  const settled = withNegations(applyRules(scanned, lineHas, lexicon));
+  const settled = withNegations(withDatedWeekdays(applyRules(scanned, lineHas, lexicon)));
   const facts = lineHas(...STATUSES) ? withoutReasons(settled) : settled;
   return lineHas('time', 'day', 'roomLabel', 'move', ...STATUSES) ? withRooms(facts) : facts;
 }

@@ -3,7 +3,7 @@ export const NAME_LINKS = new Set('and & of to in for the with on de la et und'.
 
 /** Words with a meaning of their own that also open names: "Set Theory", "General Chemistry". */
 export const NAME_OPENERS = new Set(
-  'general college university special set first current total global early study'.split(' '),
+  'general college university special set first second current total global early study'.split(' '),
 );
 
 /** Short forms that are no prefix of the word that they stand for. */
