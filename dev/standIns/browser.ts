@@ -45,6 +45,7 @@ export function withBrowserStandIns(phone: Device): Device {
     files: browserFiles,
     notifications: createBrowserNotifications(),
     hapticTap: () => undefined,
+    setTheme: () => undefined,
     picker: { Component: BrowserPicker, isDialog: false },
     PortalSignIn: CookieSignIn,
   };

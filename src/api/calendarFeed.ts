@@ -19,9 +19,10 @@ function problemWith(status: number | undefined): string {
 export const downloadCalendar: CalendarFeed = async (link) => {
   const tooLarge = new AbortController();
   try {
-    const { data } = await create().get<string>(link, {
+    const { data } = await create().get<ArrayBuffer>(link, {
       headers: { Accept: 'text/calendar, */*' },
-      responseType: 'text',
+      // As text, iOS would drop everything after one byte that is not UTF-8.
+      responseType: 'arraybuffer',
       withCredentials: false,
       timeout: TIMEOUT_MS,
       signal: tooLarge.signal,
@@ -29,7 +30,7 @@ export const downloadCalendar: CalendarFeed = async (link) => {
         if (Math.max(loaded, total) > MAX_CALENDAR_BYTES) tooLarge.abort();
       },
     });
-    return data;
+    return new TextDecoder().decode(data);
   } catch (error) {
     if (tooLarge.signal.aborted) throw tooLargeError();
     throw new StudentError(problemWith(isAxiosError(error) ? error.response?.status : undefined));

@@ -23,7 +23,9 @@ export const files: Files = {
     const asset = (await getDocumentAsync()).assets?.[0];
     if (!asset) return null;
     const file = new File(asset.uri);
-    return { name: asset.name, size: file.size, text: () => file.text() };
+    // On iOS, `file.text()` fails over one byte that is not UTF-8.
+    const text = async (): Promise<string> => new TextDecoder().decode(await file.bytes());
+    return { name: asset.name, size: file.size, text };
   },
 
   async shareText({ name, mimeType, text }) {

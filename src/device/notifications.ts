@@ -66,6 +66,9 @@ async function schedule(reminder: Reminder): Promise<void> {
   });
 }
 
+/** A force-stop clears Android's alarms but not the library's list, so each launch sets all anew. */
+let isListTrue = false;
+
 export const notifications: Notifications = {
   isAllowed: async () => (await getPermissionsAsync()).granted,
 
@@ -81,11 +84,12 @@ export const notifications: Notifications = {
   async setPending(reminders) {
     const missing = new Map<unknown, Reminder>(reminders.map((one) => [fingerprintOf(one), one]));
     for (const { identifier, content } of await getAllScheduledNotificationsAsync()) {
-      const isStillWanted = missing.delete(content.data?.fingerprint);
+      const isStillWanted = isListTrue && missing.delete(content.data?.fingerprint);
       if (!isStillWanted) await cancelScheduledNotificationAsync(identifier);
     }
     if (missing.size > 0) await register();
     await Promise.all([...missing.values()].map(schedule));
+    isListTrue = true;
   },
 
   showing: async () =>

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomValues, randomUUID } from 'expo-crypto';
 import { selectionAsync } from 'expo-haptics';
+import { Appearance } from 'react-native';
 import type { Device } from '../types/device';
 import { files } from './files';
 import { keystore } from './keystore';
@@ -24,6 +25,7 @@ export function createPhone(): Device {
     files,
     notifications,
     hapticTap: () => void selectionAsync(),
+    setTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     picker: createPicker(),
     PortalSignIn: PortalWebView,
   };

@@ -43,8 +43,11 @@ export const useDialogStore = defineStore<DialogState>(() => (set, get) => {
     get().question?.answer(null);
     return new Promise((resolve) => {
       const answer = (index: number | null): void => {
-        set({ question: null });
         resolve(index);
+        // A question that follows takes over the open dialog: iOS cannot open one as another closes.
+        setTimeout(() => {
+          if (get().question?.answer === answer) set({ question: null });
+        });
       };
       set({ question: { ...question, answer } });
     });

@@ -70,6 +70,8 @@ export interface Device {
   files: Files;
   notifications: Notifications;
   hapticTap: () => void;
+  /** For what the phone itself draws, such as pickers and the keyboard. */
+  setTheme: (theme: 'system' | 'light' | 'dark') => void;
   picker: Picker;
   /** The portal's own login page. */
   PortalSignIn: ComponentType<PortalSignInProps>;

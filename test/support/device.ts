@@ -63,6 +63,7 @@ export function testDevice(localTime = '2027-01-12T10:30') {
     },
     notifications: memoryNotifications(),
     hapticTap: () => {},
+    setTheme: () => {},
     picker: { Component: () => null, isDialog: true },
     PortalSignIn: () => null,
   } satisfies Device;

@@ -4,7 +4,7 @@ import { MARK_OPTIONS } from '../../domain/attendance/wording';
 import { makeStyles, usePalette } from '../../hooks/theme';
 import type { MarkStatus } from '../../types/records';
 import { Icon } from '../UI/Icon';
-import { Inline } from '../UI/Layout';
+import { Inline, Stack } from '../UI/Layout';
 import { Text } from '../UI/Text';
 import { Touchable } from '../UI/Touchable';
 import { MARK_LOOKS } from './looks';
@@ -22,32 +22,35 @@ export function MarkChoice({ label, selected, onSelect, compact }: Props): React
   const palette = usePalette();
   const options = MARK_OPTIONS.filter(({ value }) => !compact || value !== 'excused');
 
+  // Yoga would measure the buttons' shares against the outer row if this one grew itself.
   return (
-    <Inline grow={compact} wrap gap={6} align="stretch" role="radiogroup" aria-label={label}>
-      {options.map((option) => {
-        const { tone, icon } = MARK_LOOKS[option.value];
-        const isSelected = option.value === selected;
-        const filled = { backgroundColor: palette[tone], borderColor: palette[tone] };
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onSelect(option.value)}
-            style={[styles.button, compact ? styles.third : styles.half, isSelected && filled]}
-          >
-            <Icon name={icon} size={17} color={isSelected ? 'onTone' : tone} />
-            <Text
-              variant={compact ? 'caption' : 'label'}
-              color={isSelected ? 'onTone' : 'text'}
-              style={styles.label}
+    <Stack grow={compact}>
+      <Inline wrap gap={6} align="stretch" role="radiogroup" aria-label={label}>
+        {options.map((option) => {
+          const { tone, icon } = MARK_LOOKS[option.value];
+          const isSelected = option.value === selected;
+          const filled = { backgroundColor: palette[tone], borderColor: palette[tone] };
+          return (
+            <Touchable
+              key={option.value}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => onSelect(option.value)}
+              style={[styles.button, compact ? styles.third : styles.half, isSelected && filled]}
             >
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </Inline>
+              <Icon name={icon} size={17} color={isSelected ? 'onTone' : tone} />
+              <Text
+                variant={compact ? 'caption' : 'label'}
+                color={isSelected ? 'onTone' : 'text'}
+                style={styles.label}
+              >
+                {option.label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Inline>
+    </Stack>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS } from '../../constants/theme';
 import { makeStyles } from '../../hooks/theme';
 import { Button } from '../UI/Button';
@@ -26,6 +27,7 @@ export function Dialog({
   children,
 }: Props): ReactNode {
   const styles = useStyles();
+  const { top } = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -34,7 +36,7 @@ export function Dialog({
       aria-label={title}
       onRequestClose={onCancel}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onCancel} style={StyleSheet.absoluteFill} />
         <View style={styles.panel}>
           <ScrollView

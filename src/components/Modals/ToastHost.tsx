@@ -4,6 +4,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, RADIUS } from '../../constants/theme';
 import { makeStyles } from '../../hooks/theme';
+import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { useToastStore } from '../../state/toast';
 import { Button } from '../UI/Button';
 import { Icon } from '../UI/Icon';
@@ -18,6 +19,7 @@ const GAP = 8;
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isKeyboardOpen = useIsKeyboardOpen();
   const toast = useToastStore((state) => state.toast);
   const dismiss = useToastStore((state) => state.dismiss);
   const footerHeight = useToastStore((state) => state.footerHeight || TAB_BAR_HEIGHT);
@@ -31,10 +33,10 @@ export function ToastHost(): ReactNode {
 
   if (!toast) return null;
   const { message, isError, action } = toast;
-  // A failed save leaves its form open, where the keyboard would cover a toast at the foot.
-  const place = isError
-    ? { top: insets.top + GUTTER }
-    : { bottom: insets.bottom + footerHeight + GAP };
+  const place =
+    isError || isKeyboardOpen
+      ? { top: insets.top + GUTTER }
+      : { bottom: insets.bottom + footerHeight + GAP };
 
   function act(): void {
     dismiss();

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { RADIUS, TOUCH_TARGET } from '../../constants/theme';
 import { makeStyles } from '../../hooks/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Stack } from './Layout';
 import { Text } from './Text';
 
@@ -23,6 +24,7 @@ export function Field({
   grow,
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <Stack gap={6} grow={grow}>
       {!labelHidden && <Text variant="label">{label}</Text>}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { RADIUS } from '../../constants/theme';
 import type { Tone } from '../../constants/theme';
 import { usePalette } from '../../hooks/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { Inline, Stack } from './Layout';
@@ -32,6 +33,7 @@ export function Notice({
   children,
 }: Props): ReactNode {
   const { tint } = usePalette();
+  useAnnouncement(tone === 'red' ? message : undefined);
   return (
     <Stack style={[styles.notice, { backgroundColor: tint[tone] }]}>
       <Inline gap={10} align="flex-start">

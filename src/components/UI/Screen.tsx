@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GUTTER } from '../../constants/theme';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { IconButton } from './IconButton';
 import { Inline, Stack } from './Layout';
 import { ScreenBody } from './ScreenBody';
@@ -24,6 +25,7 @@ interface Props extends ScreenBodyProps {
 /** A screen above the tabs, with a back button. */
 export function Screen({ title, subtitle, actions, footer, onBack, ...body }: Props): ReactNode {
   const navigation = useNavigation();
+  useAndroidBack(onBack);
   return (
     <ScreenFrame>
       <Inline gap={4} style={styles.header}>

@@ -31,6 +31,8 @@ export function Text({
   const palette = usePalette();
   return (
     <NativeText
+      // React Native maps `aria-live` for a View, but not for a Text.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       maxFontSizeMultiplier={MAX_SCALE[variant]}
       style={[
         styles.text,

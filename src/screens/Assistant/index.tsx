@@ -13,7 +13,8 @@ export function AssistantHost({ children }: { children: ReactNode }): ReactNode 
   const input = useRef<TextInput>(null);
   return (
     <>
-      <Stack gap={0} grow aria-hidden={tab !== null}>
+      {/* Were it flattened away, hiding it would move the native tabs to a new parent. */}
+      <Stack gap={0} grow collapsable={false} aria-hidden={tab !== null}>
         {children}
       </Stack>
       {tab && (

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { withTranscript } from '../../components/Grades/withTranscript';
@@ -41,6 +41,8 @@ function GradingScale({
         : saveAndLeave(previewRemap(transcript, grading).after),
   });
   const isOwnScale = useWatch({ control: form.control, name: 'scale' }) === 'custom';
+  // On iOS, a swipe back from the second step would leave both.
+  useEffect(() => navigation.setOptions({ gestureEnabled: !proposed }), [navigation, proposed]);
 
   if (proposed) {
     return (

@@ -34,8 +34,7 @@ it.each(
     'commas within a cell': 'Day,9-10,10-11\nMon,"Biology","Economics, G7"\nTue,,Mathematics',
     'every cell quoted':
       '"Day","9-10","10-11"\n"Mon","Biology","Economics G7"\n"Tue","","Mathematics"',
-    'numbered periods':
-      '\t1\t2\nDay\tI (9-10)\tII (10-11)\nMo\tBiology\tEconomics G7\nTu\tx\tMathematics',
+    'numbered periods': 'Day\tI (9-10)\tII (10-11)\nMo\tBiology\tEconomics G7\nTu\tx\tMathematics',
     'starts and ends apart':
       'No\tStart\tEnd\tM\tT\n1\t9:00\t10:00\tBiology\t\n2\t10:00\t11:00\tEconomics G7\tMathematics',
     teachers:

@@ -1,12 +1,13 @@
 import BottomSheet, { BottomSheetBackdrop } from '@gorhom/bottom-sheet';
 import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import type { ReactNode } from 'react';
-import { BackHandler, KeyboardAvoidingView, Platform, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH } from '../../../constants/theme';
 import { makeStyles } from '../../../hooks/theme';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
 
 interface Props {
   label: string;
@@ -55,15 +56,7 @@ export function Sheet({ label, onOpen, onClose, children }: Props): ReactNode {
   const sheet = useRef<BottomSheet>(null);
   const top = useSafeAreaInsets().top + TOP_GAP;
   const isInFront = useIsFocused();
-
-  useEffect(() => {
-    if (Platform.OS !== 'android' || !isInFront) return;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      sheet.current?.close();
-      return true;
-    });
-    return () => listener.remove();
-  }, [isInFront]);
+  useAndroidBack(() => sheet.current?.close());
 
   return (
     <BottomSheet
