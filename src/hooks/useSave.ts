@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useRecordsStore } from '../state/records';
-import { useShowToast } from '../state/toast';
+import { useShowToast, useToastStore } from '../state/toast';
 import type { Change } from '../types/records';
 import { SAVE_FAILED, useAttempt } from './useAttempt';
 
@@ -11,16 +11,19 @@ export function useSave(): Save {
   const commit = useRecordsStore((state) => state.commit);
   const attempt = useAttempt();
   const showToast = useShowToast();
+  const dismissToast = useToastStore((state) => state.dismiss);
 
   return useCallback(
     (changes, doneMessage) =>
       attempt(async () => {
         const undo = await commit(changes);
+        // An Undo that still shows would be taken for this change's.
+        dismissToast();
         if (!doneMessage || undo.length === 0) return;
         const run = (): Promise<boolean> =>
           attempt(() => commit(undo), 'That could not be undone.');
         showToast({ message: doneMessage, action: { label: 'Undo', run } });
       }, SAVE_FAILED),
-    [attempt, commit, showToast],
+    [attempt, commit, showToast, dismissToast],
   );
 }

@@ -14,7 +14,7 @@ test('a change of scale shows the CGPA before and after, and waits to be confirm
   async function reviewFourPoint() {
     await phone.tap('Grading scale: 10-point');
     await phone.tap(/^4-point A/);
-    await phone.tap('Review my grades');
+    await phone.tap('Re-map my grades');
     await expectSaid(phone, 'CGPA before: 8.25. CGPA after: 3.50.');
   }
   await phone.openTab('Grades');

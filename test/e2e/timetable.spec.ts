@@ -186,6 +186,33 @@ test('a subject is edited from its slot, and deleting it shows the counts', asyn
   await expectBlocks(phone, []);
 });
 
+test('a subject that is given another’s name is merged with it', async ({ phone }) => {
+  const [one, other] = [aSubject(), aSubject({ name: 'Phys' })];
+  const slot = [aSlot({ subjectId: one.id }), aSlot({ subjectId: other.id, weekday: 1 })];
+  const session = [
+    aSession({ subjectId: one.id }),
+    aSession({ subjectId: other.id, date: '2027-01-11' }),
+  ];
+  await phone.launchWith({ subject: [one, other], slot, session });
+  await phone.openTab('Attendance');
+  await phone.tap(/^Phys\./);
+  await phone.tap('Edit subject');
+  await phone.type('Name', 'physics');
+  await phone.tap('Save');
+  await phone.tap(/^Merge the two/);
+  await expect(phone.text('2/2')).toBeVisible();
+
+  await phone.openTab('Timetable');
+  await phone.tap('Monday 11 January');
+  await phone.tap('Make it a holiday');
+  await phone.tap('Save');
+  await expect(phone.text('This takes away 1 marked class')).toBeVisible();
+  await audit(phone, 'holiday-marks');
+  await phone.tap(/^Clear the marks/);
+  await phone.openTab('Attendance');
+  await expect(phone.text('1/1')).toBeVisible();
+});
+
 test('the grid shows holidays and swapped days, and sets overlaps side by side', async ({
   phone,
 }) => {

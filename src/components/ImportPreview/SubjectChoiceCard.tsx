@@ -45,7 +45,7 @@ export function SubjectChoiceCard(props: Props): ReactNode {
   const ownId = ownSubjectId(job, choice.portalRef);
   const hosts = props.hosts.filter(({ id }) => id !== ownId);
   const host = hosts.find(({ id }) => id === choice.subjectId);
-  const destination = host ? `Part of ${host.name}` : 'Own subject';
+  const destination = host ? `Part of ${host.name}` : 'Separate';
 
   function update(fields: Partial<SubjectChoice>): void {
     onChange({
@@ -59,7 +59,7 @@ export function SubjectChoiceCard(props: Props): ReactNode {
       message: `Where should the classes of ${choice.name} go?`,
       selected: choice.subjectId,
       options: [
-        { value: ownId, label: 'Its own subject' },
+        { value: ownId, label: 'A separate subject' },
         ...hosts.map(({ id, name, isImported }) => ({
           value: id,
           label: name,

@@ -11,7 +11,7 @@ import { Dialog } from '../Modals/Dialog';
 import { Button } from '../UI/Button';
 import { ChipGroup } from '../UI/ChipGroup';
 import { Field } from '../UI/Field';
-import { Notice } from '../UI/Notice';
+import { SwitchRow } from '../UI/SwitchRow';
 import { TextField } from '../UI/TextField';
 import { MarkChoice } from './MarkChoice';
 
@@ -28,6 +28,7 @@ export function MarkDialog({ entry, subjectName, onClose }: Props): ReactNode {
   const [status, setStatus] = useState((entry.own ?? entry.portal)?.status);
   const [typedNote, setTypedNote] = useState(entry.own?.note ?? '');
   const [policy, setPolicy] = useState<ExcusedPolicy>();
+  const [overridesPortal, setOverridesPortal] = useState(entry.own?.overridesPortal ?? false);
   const [hasTried, setHasTried] = useState(false);
   const note = noteRule.safeParse(typedNote);
   // The question is asked in place, since iOS cannot open one dialog beside another.
@@ -36,7 +37,7 @@ export function MarkDialog({ entry, subjectName, onClose }: Props): ReactNode {
   async function save(): Promise<void> {
     setHasTried(true);
     if (!status || !note.success || (asksPolicy && !policy)) return;
-    const mark = { status, note: note.data };
+    const mark = { status, note: note.data, overridesPortal };
     if (await marking.mark([entry], mark, asksPolicy ? policy : undefined)) onClose();
   }
 
@@ -58,14 +59,17 @@ export function MarkDialog({ entry, subjectName, onClose }: Props): ReactNode {
       actions={actions}
       onCancel={onClose}
     >
-      {entry.portal && entry.mark === entry.portal && (
-        <Notice
-          message={`The portal says “${portalWordOf(entry.portal)}”. That counts, unless you choose your own mark on the subject’s page.`}
-        />
-      )}
       <Field label="Your mark" error={hasTried && !status ? 'Choose a mark.' : undefined}>
         <MarkChoice label="Your mark" selected={status} onSelect={setStatus} />
       </Field>
+      {entry.portal && (
+        <SwitchRow
+          title="Count my mark"
+          detail={`Otherwise the portal’s counts: “${portalWordOf(entry.portal)}”.`}
+          value={overridesPortal}
+          onChange={setOverridesPortal}
+        />
+      )}
       {asksPolicy && (
         <Field
           label={EXCUSED_QUESTION.title}

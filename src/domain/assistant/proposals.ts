@@ -80,7 +80,8 @@ export type Question =
 export type RefusalReason = 'endBeforeStart' | 'futureDate' | 'outOfRange' | 'tooLong';
 
 export type Proposal =
-  | ({ intent: 'slot'; weekday: Weekday } & ClassFields)
+  /** The student sets `from` and `replaces` in the preview. */
+  | ({ intent: 'slot'; weekday: Weekday; from?: LocalDate; replaces?: boolean } & ClassFields)
   | ({ intent: 'extraClass'; date: LocalDate } & ClassFields)
   | ({ intent: 'mark'; status: MarkStatus } & ClassReference)
   | ({ intent: 'dropClass' } & ClassReference)

@@ -15,6 +15,7 @@ export interface Mark {
   status: MarkStatus;
   /** If left out, a note that is already there stays. */
   note?: string | null;
+  overridesPortal?: boolean;
 }
 
 export type MarkWithoutSlot = Mark &
@@ -59,7 +60,7 @@ export function putOwnMark(
     note,
     portalWord: null,
     share: null,
-    overridesPortal: false,
+    overridesPortal: details.overridesPortal ?? false,
   });
 }
 
@@ -68,13 +69,13 @@ export function planMark(entry: RegisterEntry, mark: Mark, today: LocalDate): Ch
   if (entry.date > today) throw new StudentError(FUTURE_DATE);
   const { own, scheduled } = entry;
   if (own) {
-    const { status, note = own.note } = mark;
-    return [patch('session', own.id, { status, note })];
+    const { status, note = own.note, overridesPortal = own.overridesPortal } = mark;
+    return [patch('session', own.id, { status, note, overridesPortal })];
   }
   const identity = scheduled
     ? { id: slotSessionId(scheduled.slotId, entry.date), slotId: scheduled.slotId }
     : { id: derivedId('session', entry.key), slotId: null };
-  return [putOwnMark(identity, { ...entry, status: mark.status, note: mark.note })];
+  return [putOwnMark(identity, { ...entry, ...mark })];
 }
 
 export function planClear({ own, repeats }: RegisterEntry): Change[] {

@@ -22,7 +22,15 @@ export function titleKey(title: string): string {
   return title
     .normalize('NFKC')
     .toLowerCase()
+    .replaceAll('&', ' and ')
     .replace(/[\s.,:_–-]/g, '');
+}
+
+/** A course with two rows in one semester, as when it was entered on two phones. */
+export function listedTwice(entries: readonly GradeEntry[]): string | undefined {
+  const firstAttempts = entries.filter(({ retakeOf }) => retakeOf === null);
+  const byCourse = groupBy(firstAttempts, ({ title }) => titleKey(title));
+  return [...byCourse.values()].find((rows) => rows.length > 1)?.[0]?.title;
 }
 
 /** The subjects for which no row of their semester stands yet, by name or by code. */

@@ -9,13 +9,25 @@ export function span(scale: Scale): number {
   return Math.max(1, Math.floor(topPoints(scale)));
 }
 
+/** In proportion, but never past a better or a worse grade that keeps its letter. */
+function pointsWanted(points: number, from: Scale, to: Scale): number {
+  return gradeChoices(from).reduce(
+    (wanted, other) => {
+      const kept = findLetter(gradeChoices(to), other.letter)?.points ?? null;
+      if (other.points === null || kept === null) return wanted;
+      return other.points < points ? Math.max(wanted, kept) : Math.min(wanted, kept);
+    },
+    (points * span(to)) / span(from),
+  );
+}
+
 /** The same letter or else the nearest, of the grades that pass or fail and count as it does. */
 export function suggestGrade(grade: GradeLetter, from: Scale, to: Scale): GradeLetter {
   const peers = gradeChoices(to).filter(
     ({ points }) => (points === null) === (grade.points === null),
   );
   const alike = peers.filter(({ earnsCredit }) => earnsCredit === grade.earnsCredit);
-  const wanted = ((grade.points ?? 0) * span(to)) / span(from);
+  const wanted = pointsWanted(grade.points ?? 0, from, to);
   const distance = ({ points }: GradeLetter): number => Math.abs((points ?? 0) - wanted);
   return (
     findLetter(peers, grade.letter) ??

@@ -21,6 +21,29 @@ function corrected(mark: Session, before: Slot, after: Slot, date: LocalDate): S
   return { ...mark, id, slotId, subjectId, date, start, end, kind, units };
 }
 
+export function entriesOf(timetable: Timetable, target: EditTarget): RegisterEntry[] {
+  const { from, until } = rangeOfTarget(timetable, target);
+  return registerBetween(timetable, from, until).filter(({ scheduled }) =>
+    scheduled?.slotIds.includes(target.slot.id),
+  );
+}
+
+function dateAfterEdit(date: LocalDate, before: Slot, after: Slot): LocalDate {
+  const onlyDate = isOneOff(after) ? after.from : null;
+  return onlyDate ?? (weekdayOf(date) === before.weekday ? inWeekOf(date, after.weekday) : date);
+}
+
+/** A class that the portal has marked stays where it was, so `after` must not hold it again. */
+export function withoutPortalMarked(timetable: Timetable, target: EditTarget, after: Slot): Slot {
+  const doubled = entriesOf(timetable, target).flatMap(({ portal, date, subjectId }) => {
+    const newDate = dateAfterEdit(date, target.slot, after);
+    return portal && (newDate !== date || subjectId !== after.subjectId) ? newDate : [];
+  });
+  return doubled.length > 0
+    ? { ...after, skipDates: [...after.skipDates, ...doubled].sort() }
+    : after;
+}
+
 /**
  * Takes the marks of the edited classes along to `after`, so that no class is left both marked on
  * its old day and unmarked on its new one. Marks outside the edit's scope are not touched.
@@ -34,20 +57,18 @@ export function carryMarks(
   const before = target.slot;
   const newDates = new Set(slotDatesIn(timetable)(after));
   const takenIds = new Set(timetable.sessions.map(({ id }) => id));
-  const onlyDate = isOneOff(after) ? after.from : null;
 
   function carryOwn(entry: RegisterEntry): Change[] {
     const { own, portal } = entry;
     if (!own) return [];
-    const isOnOwnWeekday = weekdayOf(own.date) === before.weekday;
-    const date = onlyDate ?? (isOnOwnWeekday ? inWeekOf(own.date, after.weekday) : own.date);
+    const date = dateAfterEdit(own.date, before, after);
     const changesDay = date !== own.date;
 
     // The portal's mark cannot move, and the two count once only while they stay together.
     if (portal && (changesDay || after.subjectId !== own.subjectId)) return [];
     // A class that is put off did not take place, and is marked afresh on its new date.
     const isPutOff = changesDay && (date > today || own.status === 'cancelled');
-    if (onlyDate && isPutOff) return planClear(entry);
+    if (isOneOff(after) && isPutOff) return planClear(entry);
     if (date > today || !newDates.has(date)) return [];
 
     const moved = corrected(own, before, after, date);
@@ -60,8 +81,8 @@ export function carryMarks(
     return portal && units !== before.units ? [patch('session', portal.id, { units })] : [];
   }
 
-  const { from, until } = rangeOfTarget(timetable, target);
-  return registerBetween(timetable, from, until)
-    .filter(({ scheduled }) => scheduled?.slotIds.includes(before.id))
-    .flatMap((entry) => [...carryOwn(entry), ...reweighPortal(entry)]);
+  return entriesOf(timetable, target).flatMap((entry) => [
+    ...carryOwn(entry),
+    ...reweighPortal(entry),
+  ]);
 }

@@ -6,7 +6,7 @@ import { StudentError } from '../../utils/errors';
 import { put } from '../records/changes';
 import { MANUAL } from '../records/defaults';
 import { onlyOn } from './builders';
-import { carryMarks } from './carriedMarks';
+import { carryMarks, withoutPortalMarked } from './carriedMarks';
 import { describeSameClass } from './classes';
 import type { ScheduledClass } from './classes';
 import type { EditTarget } from './editScope';
@@ -73,7 +73,11 @@ export function planSlotEdit(
   edited: Slot,
   { today, newId }: PlanContext,
 ): SlotPlan {
-  const replacement = withinScope(timetable, target, edited, today);
+  const replacement = withoutPortalMarked(
+    timetable,
+    target,
+    withinScope(timetable, target, edited, today),
+  );
   const slot = canEditInPlace(target, replacement)
     ? replacement
     : { ...replacement, ...MANUAL, id: newId(), importedSkipDates: [] };

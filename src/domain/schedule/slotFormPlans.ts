@@ -12,6 +12,7 @@ import { planSlotEdit } from './slotEdits';
 import type { ClassDetails, PlanContext, SlotPlan } from './slotEdits';
 import { NEW_SUBJECT, onWeekday, rhythmsOf, slotFormOf } from './slotForm';
 import type { SlotForm } from './slotForm';
+import { namesakeOf } from './subjectMerge';
 
 export type FormPlan = Omit<SlotPlan, 'slot'>;
 
@@ -23,9 +24,7 @@ function detailsOf(
 ): { details: ClassDetails; subjectChanges: Change[] } {
   const { start, end, room, kind, units, newSubjectName: name } = form;
   const knownId =
-    form.subjectId === NEW_SUBJECT
-      ? subjects.find((subject) => subject.name.toLowerCase() === name.toLowerCase())?.id
-      : form.subjectId;
+    form.subjectId === NEW_SUBJECT ? namesakeOf(subjects, { name })?.id : form.subjectId;
   const id = knownId ?? newId();
   return {
     details: { subjectId: id, start, end, room, kind, units },

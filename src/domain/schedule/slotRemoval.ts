@@ -1,7 +1,10 @@
 import { addDays } from '@leeway/protocol/dates';
 import type { LocalDate } from '@leeway/protocol/dates';
 import type { Change, Slot } from '../../types/records';
+import type { Timetable } from '../../types/timetable';
+import { planClear } from '../attendance/marking';
 import { patch, remove } from '../records/changes';
+import { entriesOf } from './carriedMarks';
 import type { Schedule, ScheduledClass } from './classes';
 import { classesOfTarget } from './editScope';
 import type { EditTarget } from './editScope';
@@ -64,7 +67,8 @@ export function planDrop(schedule: Schedule, classes: readonly ScheduledClass[])
   return withdrawClasses(schedule.slots, classes).map(changeFor);
 }
 
-/** Deletes a slot, or a part of it. Its marks are kept. */
-export function planSlotDelete(schedule: Schedule, target: EditTarget): Change[] {
-  return withdraw(schedule, target).map(changeFor);
+/** Deletes a slot, or a part of it. Marks are kept, but for that of one class that was not held. */
+export function planSlotDelete(timetable: Timetable, target: EditTarget): Change[] {
+  const notHeld = target.scope === 'this' ? entriesOf(timetable, target) : [];
+  return [...withdraw(timetable, target).map(changeFor), ...notHeld.flatMap(planClear)];
 }

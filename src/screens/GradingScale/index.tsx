@@ -55,7 +55,7 @@ function GradingScale({
     );
   }
 
-  const action = hasGrades(transcript) ? 'Review my grades' : 'Save';
+  const action = hasGrades(transcript) ? 'Re-map my grades' : 'Save';
   return (
     <Screen
       title="Grading scale"

@@ -16,6 +16,7 @@ import { useEditorForm } from '../../hooks/useEditorForm';
 import { useSave } from '../../hooks/useSave';
 import { useTimetable } from '../../state/records';
 import type { ScreenProps } from '../../types/navigation';
+import { useMarksQuestion } from './useMarksQuestion';
 
 export function SpecialDayEditorScreen({
   navigation,
@@ -23,6 +24,7 @@ export function SpecialDayEditorScreen({
 }: ScreenProps<'SpecialDayEditor'>): ReactNode {
   const { specialDayId, prefill } = route.params ?? {};
   const save = useSave();
+  const askAboutMarks = useMarksQuestion();
   const { random } = useDevice();
   const { semester, specialDays } = useTimetable();
   const existing = specialDays.find(({ id }) => id === specialDayId);
@@ -40,7 +42,9 @@ export function SpecialDayEditorScreen({
         semesterId: semester.id,
         ...details,
       });
-      if (await save([put('specialDay', day)])) navigation.goBack();
+      const cleared = await askAboutMarks(day);
+      if (cleared && (await save([put('specialDay', day), ...cleared], `Saved the ${noun}`)))
+        navigation.goBack();
     },
   });
   const { control } = form;

@@ -14,6 +14,7 @@ import { useSettings, useTimetable } from '../../state/records';
 import type { ScreenProps } from '../../types/navigation';
 import { ColorField } from './components/ColorField';
 import { DeleteSubjectButton } from './components/DeleteSubjectButton';
+import { useMergeOffer } from './useMergeOffer';
 
 export function SubjectEditorScreen({
   navigation,
@@ -21,6 +22,7 @@ export function SubjectEditorScreen({
 }: ScreenProps<'SubjectEditor'>): ReactNode {
   const { subjectId, prefill } = route.params ?? {};
   const save = useSave();
+  const offerMerge = useMergeOffer();
   const { random } = useDevice();
   const { defaultTargetPct } = useSettings();
   const { semester, subjects } = useTimetable();
@@ -42,6 +44,10 @@ export function SubjectEditorScreen({
       targetPct: String(subject.targetPct ?? ''),
     },
     async onSubmit(details) {
+      const merge = existing ? await offerMerge({ ...existing, ...details }) : null;
+      if (merge && (await save(merge, 'Subjects merged'))) navigation.popToTop();
+      if (merge !== null) return;
+
       const change = subjectId
         ? patch('subject', subjectId, details)
         : put('subject', { ...subject, ...details, id: random.uuid() });

@@ -27,8 +27,8 @@ const WORLD = {
   formatTime: (time) => time,
 };
 
-const preview = (text, world = WORLD) =>
-  previewOf(withKeys(parseSentence(text, contextOf(world, 'en-GB'))), new Map(), world);
+const preview = (text, world = WORLD, amendments = []) =>
+  previewOf(withKeys(parseSentence(text, contextOf(world, 'en-GB'))), new Map(amendments), world);
 const after = (text, world = WORLD) => worldAfter(world, preview(text, world).changes);
 
 test('a mark shows the figure before and after', () => {
@@ -60,11 +60,11 @@ test('an overlap, with the timetable or with another card, holds up every card',
 });
 
 test('a new subject on several lines is added once, and pasting again adds nothing', () => {
-  const text = 'Drawing mon 9-10\ndrawing fri 9-10';
+  const text = 'Art & Design mon 9-10\nart and design fri 9-10';
   expect(after(text).timetable.subjects.map(({ name }) => name)).toEqual([
     'Maths',
     'Biology',
-    'Drawing',
+    'Art & Design',
   ]);
   expect(preview(text, after(text)).changes).toEqual([]);
 });
@@ -79,6 +79,42 @@ test.each([
   expect(preview(question)).toMatchObject({
     cards: [{ title: expect.stringContaining(answer) }],
     changes: [],
+  });
+});
+
+test('two days off are judged together', () => {
+  const { cards, changes } = preview('can i skip maths on 27 jan and 20 jan');
+  expect(cards.map(({ rows }) => rows[0].value)).toEqual(['81.8%', '76.9%']);
+  expect(changes).toEqual([]);
+});
+
+test.each(['holiday today', 'drop maths today'])(
+  '"%s" clears the mark of the class that it takes',
+  (text) => {
+    expect(after(text, after('missed maths')).timetable.sessions).toEqual([]);
+  },
+);
+
+describe('after a week of marking', () => {
+  const underWay = after('attended bio lab on 12 jan');
+
+  test('a new slot has no past', () => {
+    expect(preview('Library mon 9-10').cards[0].detail).toBe('Mondays · 09:00–10:00');
+    expect(preview('mon 9-10 Library', underWay).cards[0].detail).toBe(
+      'Mondays from 20 Jan · 09:00–10:00',
+    );
+    expect(preview('maths tue 10-11', underWay).changes).toEqual([]);
+  });
+
+  test('it can replace the slot that it overlaps', () => {
+    const [{ key, choice }] = preview('bio wed 10-11', underWay).blocking;
+    const { changes } = preview('bio wed 10-11', underWay, [[key, choice.options[0].proposals]]);
+    expect(
+      worldAfter(underWay, changes).timetable.slots.filter(({ weekday }) => weekday === 3),
+    ).toMatchObject([
+      { subjectId: maths.id, until: '2027-01-19' },
+      { subjectId: biology.id, from: '2027-01-20' },
+    ]);
   });
 });
 

@@ -22,6 +22,10 @@ test('suggests the same letter, or else the nearest that also passes or fails', 
   expect(suggestions(transcriptOf(['3 P']), grading(ownScale('H=10 N=0')))).toBe('P>H');
 });
 
+test('a better grade never comes out worse', () => {
+  expect(suggestions(transcriptOf(['3 A+, 3 A']), FOUR)).toBe('A+>A A>A');
+});
+
 test('a P outside the GPA does not become the P that is worth 4', () => {
   const transcript = transcriptOf(['3 A, 2 P'], {
     scale: 'custom',

@@ -1,10 +1,10 @@
-import { ungradedSubjects } from '../../../src/domain/grades/courses';
+import { listedTwice, ungradedSubjects } from '../../../src/domain/grades/courses';
 import { gradingSchema } from '../../../src/domain/grades/grading';
 import { PRESET_IDS } from '../../../src/domain/grades/presets';
 import { gradeRowSchema } from '../../../src/domain/grades/rows';
 import { gradeChoices } from '../../../src/domain/grades/scales';
 import { DEFAULT_SETTINGS } from '../../../src/domain/records/defaults';
-import { aSubject } from '../../support/records';
+import { aGradeEntry, aSubject } from '../../support/records';
 import { ownScale, transcriptOf } from './transcripts';
 
 const check = (draft: object) =>
@@ -80,4 +80,11 @@ test('a subject is graded once a row of its semester has its name or code', () =
     { semesterId: 'sem2', name: 'Course a', code: null },
   ].map((fields) => aSubject(fields));
   expect(ungradedSubjects(subjects, transcriptOf(['4 A, 4 B', '']).entries)).toEqual([subjects[2]]);
+});
+
+test('a course that is listed twice is pointed out, unless the second is its retake', () => {
+  const first = aGradeEntry({ title: 'Law & Ethics' });
+  const second = aGradeEntry({ title: 'law and ethics' });
+  expect(listedTwice([first, aGradeEntry(), second])).toBe('Law & Ethics');
+  expect(listedTwice([first, { ...second, retakeOf: first.id }])).toBeUndefined();
 });

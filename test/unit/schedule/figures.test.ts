@@ -3,8 +3,18 @@ import { standingOf } from '../../../src/domain/attendance/standing';
 import { put } from '../../../src/domain/records/changes';
 import { planMove, planSlotEdit } from '../../../src/domain/schedule/slotEdits';
 import { planSlotDelete } from '../../../src/domain/schedule/slotRemoval';
+import { planMerge } from '../../../src/domain/schedule/subjectMerge';
 import { aSpecialDay } from '../../support/records';
-import { after, allClasses, on, physics, physicsSlot, timetableOf } from './support';
+import {
+  after,
+  allClasses,
+  maths,
+  mathsSlot,
+  on,
+  physics,
+  physicsSlot,
+  timetableOf,
+} from './support';
 
 const now = { date: '2027-02-05', time: '12:00' };
 const slot = physicsSlot();
@@ -71,5 +81,31 @@ describe('the figures of a marked slot stay the same, with nothing unmarked,', (
     ],
   ])('when it %s', (_, changes) => {
     expect(figures(after(marked, changes))).toEqual({ held: 4, unmarked: 0, left: 11 });
+  });
+});
+
+test('a class that the portal has marked counts once, wherever its slot is moved', () => {
+  const fromPortal = (record) => ({ ...record, source: 'portal', sourceId: 'campus' });
+  const imported = fromPortal(slot);
+  const marked = allAttended(timetableOf({ slots: [imported] }));
+  const timetable = { ...marked, sessions: marked.sessions.map(fromPortal) };
+  const target = { slot: imported, date: '2027-02-09', scope: 'all' };
+  const { changes } = planSlotEdit(timetable, target, { ...imported, weekday: 3 }, on(now.date));
+  expect(figures(after(timetable, changes))).toEqual({ held: 4, unmarked: 0, left: 11 });
+});
+
+test('a marked class that is dropped no longer counts', () => {
+  const timetable = allAttended(timetableOf({ slots: [slot] }));
+  const changes = planSlotDelete(timetable, { slot, date: '2027-01-19', scope: 'this' });
+  expect(figures(after(timetable, changes))).toEqual({ held: 3, unmarked: 0, left: 11 });
+});
+
+test('merged subjects count a class that both had once', () => {
+  const { weekday, start, end } = slot;
+  const timetable = allAttended(timetableOf({ slots: [slot, mathsSlot({ weekday, start, end })] }));
+  expect(figures(after(timetable, planMerge(timetable, maths, physics)))).toEqual({
+    held: 4,
+    unmarked: 0,
+    left: 11,
   });
 });

@@ -1,3 +1,4 @@
+import { compareText } from '../../../utils/collections';
 import type { Clause } from '../clauses/clause';
 import { takeDates, takeRanges } from '../clauses/days';
 import { forSubject, takeSubjects } from '../clauses/subjects';
@@ -23,12 +24,14 @@ function readSkip(clause: Clause): Question[] {
     const upcoming = !which.start && !clause.has('all', 'campus', 'classes', 'off');
     return [{ question: 'skip', date: clause.today, upcoming, ...which }];
   }
-  return (ranges ?? []).map(({ from, until }) => ({
-    question: 'skip',
-    date: from,
-    until: until > from ? until : undefined,
-    ...which,
-  }));
+  return (ranges ?? [])
+    .sort((a, b) => compareText(a.from, b.from))
+    .map(({ from, until }) => ({
+      question: 'skip',
+      date: from,
+      until: until > from ? until : undefined,
+      ...which,
+    }));
 }
 
 function readDay(clause: Clause): Question[] {

@@ -7,6 +7,7 @@ import { forSubject, isCourseCode, soleName, takeNewName } from '../clauses/subj
 import { endsBeforeStart, takeTimes } from '../clauses/times';
 import type { ClassFields, Proposal } from '../proposals';
 import { is } from '../recognisers/facts';
+import { ACTIVITIES } from '../vocabulary/courses';
 import { ENDS_BEFORE_START } from './refusals';
 
 export function takeKind(clause: Clause): ClassKind | undefined {
@@ -26,9 +27,19 @@ export function takeRoom(clause: Clause): string | undefined {
   return number?.text;
 }
 
+/** With no subject beside it, "Library" or "Seminar" is what the period is called. */
+function takeActivity(clause: Clause): string | undefined {
+  if (clause.has('subject', 'word', 'at', 'roomLabel')) return undefined;
+  const fact = clause
+    .left('room', 'tutorial')
+    .find(({ text }) => ACTIVITIES.has(text.toLowerCase()));
+  if (fact) clause.use([fact]);
+  return fact?.text;
+}
+
 function takeNewSubject(clause: Clause): Pick<ClassFields, 'newSubject' | 'code'> {
   const codes = clause.left('code').filter(isCourseCode);
-  const newSubject = takeNewName(clause);
+  const newSubject = takeNewName(clause) ?? takeActivity(clause);
   const code = newSubject
     ? codes.find((fact) =>
         [-1, 1].some((offset) => is(clause.beside(fact, offset), 'word', 'subject')),

@@ -3,6 +3,7 @@ import { compareText } from '../../../utils/collections';
 import { plural } from '../../../utils/format';
 import { leavePlan, skipEffect } from '../../attendance/leave';
 import type { Absence, Verdict } from '../../attendance/leave';
+import { planMark } from '../../attendance/marking';
 import { overallOf } from '../../attendance/standing';
 import type { Standing } from '../../attendance/standing';
 import {
@@ -22,7 +23,7 @@ import { joinDetails } from './card';
 import type { CardContent, CardRow, World } from './card';
 import { cgpaAnswer } from './grades';
 import { daysText, dayText, timesText } from './wording';
-import { standingIn, standingRow, subjectNamed } from './world';
+import { standingIn, standingRow, subjectNamed, worldAfter } from './world';
 
 type Asked<Q extends Question['question']> = Extract<Question, { question: Q }>;
 
@@ -69,7 +70,8 @@ function absencesAsked(
 }
 
 function skipAnswer(asked: Asked<'skip'>, world: World): CardContent {
-  const absences = absencesAsked(asked, world);
+  const { supposed = [] } = world;
+  const absences = absencesAsked(asked, worldAfter(world, supposed));
   const [worst] = absences;
   const date = (asked.upcoming ? worst?.missed[0]?.date : undefined) ?? asked.date;
   const when = daysText(date, asked.until ?? date, world);
@@ -79,13 +81,21 @@ function skipAnswer(asked: Asked<'skip'>, world: World): CardContent {
       detail: joinDetails(asked.subject, !asked.upcoming && when),
     };
 
+  const missed = absences.flatMap((absence) => absence.missed);
+  const assumption =
+    supposed.length > 0
+      ? 'If you also miss the above, and nothing else.'
+      : 'If you attend every class until then.';
+  const assumes = supposed.length > 0 || absences.some(({ earlier }) => earlier.length > 0);
   return {
     title: VERDICT_TITLES[worst.verdict.kind],
     detail: when,
-    note: absences.some(({ earlier }) => earlier.length > 0)
-      ? 'If you attend every class until then.'
-      : undefined,
+    note: assumes ? assumption : undefined,
     rows: absences.map(absenceRow),
+    supposes: [
+      ...supposed,
+      ...missed.flatMap((entry) => planMark(entry, { status: 'missed' }, entry.date)),
+    ],
   };
 }
 

@@ -11,6 +11,8 @@ export interface World {
   timetable: Timetable;
   transcript: Transcript;
   now: Moment;
+  /** The absences that the questions before it ask about. */
+  supposed?: readonly Change[];
   newId: () => string;
   formatTime: (time: LocalTime) => string;
 }
@@ -42,6 +44,8 @@ export interface CardContent {
   rows?: CardRow[];
   /** What Confirm saves for this card. */
   changes?: Change[];
+  /** Marks that are never saved, and that later questions of skipping take as given. */
+  supposes?: Change[];
   /** Either of these holds up Confirm until the student settles it or removes the card. */
   problem?: Problem;
   choice?: CardChoice;

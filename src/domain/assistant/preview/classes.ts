@@ -1,34 +1,26 @@
 import { minutesOfDay, timeOfMinutes } from '@leeway/protocol/dates';
 import type { LocalDate } from '@leeway/protocol/dates';
 import type { Slot } from '../../../types/records';
-import { plural, WEEKDAY_NAMES } from '../../../utils/format';
-import { newSlot, newSpecialDay, onlyOn } from '../../schedule/builders';
+import { formatDate, WEEKDAY_NAMES } from '../../../utils/format';
+import { planClear } from '../../attendance/marking';
+import { newSlot, onlyOn } from '../../schedule/builders';
 import { put } from '../../records/changes';
-import { classesBetween } from '../../schedule/classes';
 import { describeOverlap, findOverlap } from '../../schedule/overlap';
 import type { Overlap } from '../../schedule/overlap';
-import { classDateRule, slotRules, specialDayRules } from '../../schedule/rules';
+import { classDateRule, slotRules } from '../../schedule/rules';
 import { planMove } from '../../schedule/slotEdits';
 import { planDrop } from '../../schedule/slotRemoval';
 import type { ProposalOf } from '../proposals';
 import { joinDetails, problemIn } from './card';
 import type { CardContent, Problem, World } from './card';
+import { firstDayOf, planMakingWay, replacementOffer } from './slotStart';
 import { planSubject } from './subjects';
 import type { SubjectPlan } from './subjects';
 import { classesMeant, classesOfDay, whichClass, withOptionForAll } from './whichClass';
-import { daysText, dayText, timesText } from './wording';
+import { dayText, timesText } from './wording';
 import { subjectNamed, worldAfter } from './world';
 
-const SAME_SLOT = [
-  'subjectId',
-  'weekday',
-  'start',
-  'end',
-  'kind',
-  'from',
-  'until',
-  'everyWeeks',
-] as const;
+const SAME_SLOT = ['subjectId', 'weekday', 'start', 'end', 'kind', 'until', 'everyWeeks'] as const;
 const NO_CLASS: Problem = { message: 'It has no class that day.', field: 'date' };
 
 function dateProblem(date: LocalDate, field: string, { timetable }: World): Problem | undefined {
@@ -55,7 +47,9 @@ export function classCard(proposal: ProposalOf<'slot' | 'extraClass'>, world: Wo
   const room = proposal.room.trim();
   const owner = subjectOfClass(proposal, world);
   const isWeekly = proposal.intent === 'slot';
-  const rhythm = isWeekly ? { weekday: proposal.weekday } : onlyOn(proposal.date);
+  const rhythm = isWeekly
+    ? { weekday: proposal.weekday, from: firstDayOf(proposal, world) }
+    : onlyOn(proposal.date);
   const slot = newSlot({
     id: world.newId(),
     subjectId: owner.subject.id,
@@ -66,7 +60,10 @@ export function classCard(proposal: ProposalOf<'slot' | 'extraClass'>, world: Wo
     ...rhythm,
   });
 
-  const when = isWeekly ? `${WEEKDAY_NAMES[proposal.weekday]}s` : dayText(proposal.date, world);
+  const since = slot.from ? ` from ${formatDate(slot.from, 'short')}` : '';
+  const when = isWeekly
+    ? `${WEEKDAY_NAMES[proposal.weekday]}s${since}`
+    : dayText(proposal.date, world);
   const heading = {
     title: owner.subject.name,
     detail: joinDetails(when, timesText(slot, world), room),
@@ -76,21 +73,27 @@ export function classCard(proposal: ProposalOf<'slot' | 'extraClass'>, world: Wo
   if (world.timetable.slots.some(isRepeat))
     return { ...heading, note: 'Already in your timetable.' };
 
+  const makingWay = isWeekly && proposal.replaces ? planMakingWay(slot, world) : [];
+  const overlap = findOverlap(worldAfter(world, makingWay).timetable, slot);
   return {
     ...heading,
-    note: owner.changes.length > 0 ? 'Adds it as a new subject.' : undefined,
+    note: joinDetails(
+      owner.changes.length > 0 && 'Adds it as a new subject.',
+      makingWay.length > 0 && 'Ends the slot that was there.',
+    ),
+    choice: isWeekly && overlap ? replacementOffer(proposal, slot, world) : undefined,
     problem:
       owner.problem ??
       (isWeekly ? undefined : dateProblem(proposal.date, 'date', world)) ??
-      slotProblem(slot, findOverlap(world.timetable, slot), world),
-    changes: [...owner.changes, put('slot', slot)],
+      slotProblem(slot, overlap, world),
+    changes: [...owner.changes, ...makingWay, put('slot', slot)],
   };
 }
 
 export function dropCard(proposal: ProposalOf<'dropClass'>, world: World): CardContent {
   const heading = { title: proposal.subject, detail: dayText(proposal.date, world) };
   const classes = classesOfDay(proposal, world).filter(({ scheduled }) => scheduled);
-  const meant = classesMeant(classes, proposal)?.flatMap(({ scheduled }) => scheduled ?? []);
+  const meant = classesMeant(classes, proposal);
   if (!meant) return { ...heading, choice: withOptionForAll(whichClass(proposal, classes, world)) };
   if (meant.length === 0)
     return proposal.inRange
@@ -100,8 +103,14 @@ export function dropCard(proposal: ProposalOf<'dropClass'>, world: World): CardC
   return {
     title: heading.title,
     detail: joinDetails(heading.detail, ...meant.map((each) => timesText(each, world))),
-    note: 'Other weeks stay as they are.',
-    changes: planDrop(world.timetable, meant),
+    note: meant.some(({ own }) => own) ? 'Clears its mark too.' : 'Other weeks stay as they are.',
+    changes: [
+      ...planDrop(
+        world.timetable,
+        meant.flatMap(({ scheduled }) => scheduled ?? []),
+      ),
+      ...meant.flatMap(planClear),
+    ],
   };
 }
 
@@ -131,38 +140,6 @@ export function moveCard(proposal: ProposalOf<'moveClass'>, world: World): CardC
     // The room that it keeps may be an imported one, which is longer than a typed one can be.
     problem:
       dateProblem(date, 'toDate', world) ?? slotProblem({ ...slot, room: newRoom }, overlap, world),
-    changes,
-  };
-}
-
-export function holidayCard(
-  { from, until, label = '' }: ProposalOf<'holiday'>,
-  world: World,
-): CardContent {
-  const { semester, specialDays } = world.timetable;
-  const name = label.trim().replace(/^./, (first) => first.toUpperCase());
-  const heading = { title: name || 'No classes', detail: daysText(from, until, world) };
-  const problem = problemIn(specialDayRules(semester).safeParse({ from, until, label }).error);
-  if (problem) return { ...heading, problem };
-  if (
-    specialDays.some(
-      (day) => day.from === from && day.until === until && day.followsWeekday === null,
-    )
-  ) {
-    return { ...heading, note: 'Already a holiday.' };
-  }
-
-  const changes = [
-    put(
-      'specialDay',
-      newSpecialDay({ id: world.newId(), semesterId: semester.id, from, until, label: name }),
-    ),
-  ];
-  const countIn = ({ timetable }: World): number => classesBetween(timetable, from, until).length;
-  const freed = countIn(world) - countIn(worldAfter(world, changes));
-  return {
-    ...heading,
-    note: freed > 0 ? `Takes ${plural(freed, 'class')} off the timetable.` : undefined,
     changes,
   };
 }

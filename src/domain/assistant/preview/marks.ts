@@ -29,7 +29,7 @@ function dateProblem(
 function noteOn({ portal, own, mark, inOpeningCount }: RegisterEntry): string | undefined {
   if (inOpeningCount) return 'Your opening count covers this day, so the figure stays.';
   if (portal && mark === portal) return 'The portal has marked this class, and its mark counts.';
-  return own ? `It is now marked ${MARK_LABELS[own.status]}.` : undefined;
+  return own ? `Was: ${MARK_LABELS[own.status]}` : undefined;
 }
 
 export function markCard(proposal: ProposalOf<'mark'>, world: World): CardContent {
@@ -92,10 +92,11 @@ export function markDayCard(proposal: ProposalOf<'markDay'>, world: World): Card
   return {
     title,
     detail: joinDetails(dayText(date, world), plural(open.length, 'class')),
-    note:
-      passedOver > 0
-        ? `Leaves out ${plural(passedOver, 'class')} already counted or not yet started.`
-        : undefined,
+    note: joinDetails(
+      except.length > 0 && `Does not mark ${except.join(', ')}.`,
+      passedOver > 0 &&
+        `Leaves out ${plural(passedOver, 'class')} already counted or not yet started.`,
+    ),
     rows: effectRows(
       world,
       changes,

@@ -3,8 +3,9 @@ import { StudentError } from '../../../utils/errors';
 import type { Proposal, QuotedProposal } from '../proposals';
 import { answerCard } from './answers';
 import type { CardContent, PreviewCard, World } from './card';
-import { classCard, dropCard, holidayCard, moveCard } from './classes';
+import { classCard, dropCard, moveCard } from './classes';
 import { gradeCard } from './grades';
+import { holidayCard } from './holidays';
 import { markCard, markDayCard, openingCountCard } from './marks';
 import { subjectCard, targetCard } from './subjects';
 import { isUnread, offerCard, pickCard, quoted } from './unfinished';
@@ -129,6 +130,7 @@ export function previewOf(
   const all = (wanted.length > MAX_CARDS ? withKeys([TOO_MANY]) : wanted).map((keyed) => {
     const card = cardOf(keyed, world);
     if (savesSomething(card)) world = worldAfter(world, card.changes ?? []);
+    if (card.supposes) world = { ...world, supposed: card.supposes };
     return card;
   });
 

@@ -1,10 +1,10 @@
 import type { Change, Subject } from '../../../types/records';
 import { plural } from '../../../utils/format';
-import { titleKey } from '../../grades/courses';
 import { patch, put } from '../../records/changes';
 import { targetRule } from '../../records/editorRules';
 import { newSubject } from '../../schedule/builders';
 import { subjectRules } from '../../schedule/rules';
+import { namesakeOf } from '../../schedule/subjectMerge';
 import type { ProposalOf } from '../proposals';
 import { joinDetails, problemIn } from './card';
 import type { CardContent, Problem, World } from './card';
@@ -24,7 +24,7 @@ export function planSubject(
   world: World,
 ): SubjectPlan {
   const { semester, subjects } = world.timetable;
-  const existing = subjects.find((other) => titleKey(other.name) === titleKey(name));
+  const existing = namesakeOf(subjects, { name });
   if (existing) return { subject: existing, changes: [] };
 
   const subject = newSubject(

@@ -37,6 +37,6 @@ export function savedText(preview: Preview): string {
 /** What Confirm would do, or what holds it up. */
 export function pendingText(preview: Preview): string {
   const { blocking, unread } = preview;
-  if (blocking.length > 0) return `Settle or remove ${plural(blocking.length, 'card')} first.`;
+  if (blocking.length > 0) return `Waiting for you on ${plural(blocking.length, 'card')}.`;
   return `Saves ${contentsOf(preview)}.${unread.length > 0 ? ` Leaves out ${plural(unread.length, 'line')}.` : ''}`;
 }

@@ -6,6 +6,9 @@ export const NAME_OPENERS = new Set(
   'general college university special set first second current total global early study'.split(' '),
 );
 
+/** Rooms and kinds of class that are also the names of periods. */
+export const ACTIVITIES = new Set(['library', 'seminar', 'studio']);
+
 /** Short forms that are no prefix of the word that they stand for. */
 export const SHORT_FORMS = new Map([
   ['db', 'database'],

@@ -43,6 +43,7 @@ const FIELDS: Partial<Record<Proposal['intent'], CardField[]>> = {
     { name: 'weekday', label: 'Day', control: 'chips', options: () => WEEKDAY_OPTIONS },
     ...TIME_AND_ROOM,
     KIND,
+    { name: 'from', label: 'From', control: 'date' },
   ],
   extraClass: [DATE, ...TIME_AND_ROOM, KIND],
   moveClass: [DATE, { name: 'toDate', label: 'New date', control: 'date' }, ...TIME_AND_ROOM],

@@ -9,6 +9,7 @@ import { Inline, Stack } from '../../../components/UI/Layout';
 import { Tag } from '../../../components/UI/Tag';
 import { Text } from '../../../components/UI/Text';
 import { NO_FIGURE } from '../../../domain/grades/average';
+import { listedTwice } from '../../../domain/grades/courses';
 import type { SemesterResult } from '../../../domain/grades/results';
 import { plural } from '../../../utils/format';
 
@@ -20,7 +21,9 @@ interface Props {
 function contentsOf({ summary, entries, creditsEarned }: SemesterResult): string {
   if (summary) return `Entered as SGPA, ${plural(summary.credits, 'credit')}`;
   if (entries.length === 0) return 'No grades yet';
-  return `${plural(entries.length, 'course')}, ${plural(creditsEarned, 'credit')} earned`;
+  const counts = `${plural(entries.length, 'course')}, ${plural(creditsEarned, 'credit')} earned`;
+  const repeated = listedTwice(entries);
+  return repeated ? `${counts}. ${repeated} is listed twice` : counts;
 }
 
 export const SemesterCard = memo(function SemesterCard({ result, isCurrent }: Props): ReactNode {

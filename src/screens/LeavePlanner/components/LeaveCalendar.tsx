@@ -54,6 +54,8 @@ export function LeaveCalendar({ standings, leave, onChange }: Props): ReactNode 
   }
 
   function lookOf(date: LocalDate): DayLook | undefined {
+    // Each day's own verdict says nothing of several days taken together.
+    if (leave.from < leave.until && isWithin(date, leave)) return undefined;
     const verdict = verdicts.get(date);
     return verdict && DAY_LOOKS[verdict];
   }

@@ -8,6 +8,7 @@ import { useAttempt } from '../../../hooks/useAttempt';
 import type { PortalLink } from '../../../kv/portalLink';
 import { useDialogs } from '../../../state/dialog';
 import { usePortalActions, usePortalStatus } from '../../../state/portal';
+import { useShowToast } from '../../../state/toast';
 
 const STATUS_ROWS: Record<PortalLink['status'], Pick<RowProps, 'detail' | 'icon' | 'tone'>> = {
   linked: { detail: 'Linked', icon: 'checkmark-circle-outline', tone: 'green' },
@@ -18,6 +19,7 @@ const STATUS_ROWS: Record<PortalLink['status'], Pick<RowProps, 'detail' | 'icon'
 export function PortalLinkRows({ link }: { link: PortalLink }): ReactNode {
   const navigation = useNavigation();
   const attempt = useAttempt();
+  const showToast = useShowToast();
   const { choose } = useDialogs();
   const { refresh, disconnect } = usePortalActions();
   const { isImporting, obstacle } = usePortalStatus((status) => status);
@@ -33,15 +35,17 @@ export function PortalLinkRows({ link }: { link: PortalLink }): ReactNode {
         {
           value: false,
           label: 'Remove the imported data',
-          detail: 'The portal’s subjects, slots and marks, in every semester',
+          detail:
+            'The portal’s slots and marks, in every semester. A subject that has some of your own stays, and counts only those.',
         },
       ],
     });
     if (keepData === undefined) return;
-    await attempt(
+    const isDone = await attempt(
       () => disconnect({ keepData }),
       'The portal could not be disconnected. Try again.',
     );
+    if (isDone) showToast({ message: 'Portal disconnected' });
   }
 
   return (

@@ -57,7 +57,7 @@ export function SlotActions({ opened, onRemoved }: Props): ReactNode {
             icon="remove-circle-outline"
             tone="amber"
             title="Drop this class"
-            detail={`No class on ${day}`}
+            detail={`No class on ${day}, and no mark`}
             trailing={null}
             onPress={() => remove('this', `Class on ${day} dropped`)}
           />

@@ -7,9 +7,13 @@ import { Inline, Stack } from '../../../components/UI/Layout';
 import { Text } from '../../../components/UI/Text';
 import { markedAs } from '../../../domain/attendance/counting';
 import type { Standing } from '../../../domain/attendance/standing';
-import { classesText, MARK_OPTIONS } from '../../../domain/attendance/wording';
+import { classesText, MARK_OPTIONS, POLICY_TEXT } from '../../../domain/attendance/wording';
 
-export function StatTiles({ standing: { tally, history } }: { standing: Standing }): ReactNode {
+export function StatTiles({
+  standing: { tally, history, excusedPolicy },
+}: {
+  standing: Standing;
+}): ReactNode {
   const counts = {
     attended: classesText(tally.attended, tally),
     missed: classesText(tally.held - tally.attended, tally),
@@ -36,6 +40,11 @@ export function StatTiles({ standing: { tally, history } }: { standing: Standing
           </Stack>
         </Card>
       ))}
+      {counts.excused > 0 && (
+        <Text variant="caption" color="grey" style={styles.note}>
+          {POLICY_TEXT[excusedPolicy ?? 'ignored']}.
+        </Text>
+      )}
     </Inline>
   );
 }
@@ -43,4 +52,5 @@ export function StatTiles({ standing: { tally, history } }: { standing: Standing
 const styles = StyleSheet.create({
   // Two to a row, and one to a row when large text needs the room.
   tile: { flexGrow: 1, minWidth: '48%', flexDirection: 'row', alignItems: 'center', padding: 12 },
+  note: { width: '100%' },
 });

@@ -7,6 +7,7 @@ import { EmptyState } from '../../../components/UI/EmptyState';
 import { classesBetween } from '../../../domain/schedule/classes';
 import { specialDayText } from '../../../domain/schedule/wording';
 import { useFormatTime } from '../../../hooks/useFormatTime';
+import { useAssistantStore } from '../../../state/assistant';
 import { useCurrentTimetable } from '../../../state/records';
 import type { SpecialDay } from '../../../types/records';
 import { formatDate } from '../../../utils/format';
@@ -22,6 +23,7 @@ interface Props {
 export function FreeDay({ date, isToday, special }: Props): ReactNode {
   const navigation = useNavigation();
   const formatTime = useFormatTime();
+  const openAssistant = useAssistantStore((state) => state.open);
   const timetable = useCurrentTimetable();
   const { name, startDate, endDate } = timetable.semester;
   const title = isToday ? 'No classes today' : 'No classes that day';
@@ -57,6 +59,14 @@ export function FreeDay({ date, isToday, special }: Props): ReactNode {
         label="Add slot"
         onPress={() => navigation.navigate('SlotEditor')}
       />
+      {timetable.slots.length === 0 && (
+        <Button
+          variant="dashed"
+          icon="sparkles-outline"
+          label="Paste your week"
+          onPress={() => openAssistant('Timetable')}
+        />
+      )}
     </EmptyState>
   );
 }
