@@ -19,6 +19,9 @@ test('acceptance 1: manual onboarding ends on an empty Today, with no subjects',
   await expect(phone.text('No classes today')).toBeVisible();
   await phone.restart();
   await expect(phone.text('No classes today')).toBeVisible();
+  await audit(phone, 'today-empty');
+  await phone.openTab('Attendance');
+  await audit(phone, 'attendance-empty');
   await phone.openTab('Settings');
   const { records } = JSON.parse((await phone.receiveFile(/^Export a backup/)).text);
   expect(records).toMatchObject({ semester: [{ name: 'Sem 1' }], subject: [] });

@@ -1,12 +1,17 @@
 import type { SignedIn } from '@leeway/protocol/auth';
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { LessThanOrEqual, MoreThan, Not, Repository } from 'typeorm';
+import { LessThanOrEqual, Not, Repository } from 'typeorm';
 import type { EntityManager } from 'typeorm';
 import { digest, newToken } from './secrets.js';
 import { Token } from './token.entity.js';
 
 const LIFETIME_MS = 180 * 24 * 60 * 60 * 1000;
+
+const FIND_LIVE = `
+  SELECT hash, user_id AS "userId", expires_at AS "expiresAt"
+  FROM tokens
+  WHERE hash = $1 AND expires_at > now()`;
 
 @Injectable()
 export class TokensService {
@@ -20,8 +25,9 @@ export class TokensService {
     return { token, userId };
   }
 
-  findLive(hash: Buffer): Promise<Token | null> {
-    return this.tokens.findOneBy({ hash, expiresAt: MoreThan(new Date()) });
+  /** In SQL, since every push waits for it and the query builder takes longer than the query. */
+  async findLive(hash: Buffer): Promise<Token | undefined> {
+    return (await this.tokens.query<Token[]>(FIND_LIVE, [hash]))[0];
   }
 
   async revoke({ hash }: Token): Promise<void> {

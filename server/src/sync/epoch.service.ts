@@ -9,7 +9,7 @@ export class EpochService {
   constructor(@InjectRepository(SyncEpoch) private readonly epochs: Repository<SyncEpoch>) {}
 
   async current(): Promise<string> {
-    const { epoch } = await this.epochs.createQueryBuilder().getOneOrFail();
+    const [{ epoch }] = await this.epochs.query<[SyncEpoch]>('SELECT epoch FROM sync_epoch');
     return epoch;
   }
 
