@@ -4,7 +4,7 @@ import { creditsField } from './fields';
 import { findLetter, gradeChoices, isLeftOut, outcomeOf, type Scale } from './scales';
 
 const MAX_TITLE_LENGTH = 120;
-const MAX_ROW_CREDITS = 120;
+export const MAX_ROW_CREDITS = 120;
 
 /** A row as it is typed. */
 export interface GradeDraft {

@@ -16,6 +16,12 @@ describe('reasons and chatter', () =>
     change tomorrow's bio to 3pm => moveClass Biology 03-11 to 03-11 15:00
     no college for the next 3 days => holiday 03-11 03-13
     ended up with an A in maths => grade Mathematics A 4
+    drop my bio target to 60 => target Biology 60
+    would skipping bio tomorrow hurt me => ask skip Biology 03-11
+    will it rain tomorrow => unknown
+    bio moved to saturday 9am from tomorrow => moveClass Biology 03-11 to 03-13 09:00
+    bio wed 15:00-16:30 (H2) => slot Biology Wed 15:00-16:30 @H2
+    Thesis grade A 130 credits => refuse outOfRange
     how bad is my attendance => ask attendance
   `));
 

@@ -25,6 +25,10 @@ const outline = ({ subjects, slots }) =>
 
 test.each([
   [['Optics', 'Optics Lab', 'optics - tutorial 2'], ['Optics: lecture lab tutorial']],
+  [
+    ['V Optik', 'Ü Optik', ['Optik/Labor - HS 2.01 - Campus', 'LOCATION:HS 2.01 - Hauptgebäude']],
+    ['Optik: lecture tutorial lab'],
+  ],
   [['Optics Lab 1', 'Optics Lab 2'], ['Optics: lab lab']],
   [
     ['Physics I', 'Physics II', 'Physics'],

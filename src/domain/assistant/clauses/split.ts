@@ -85,6 +85,7 @@ function continues(clause: readonly Fact[], piece: readonly Fact[]): boolean {
   // Nor is the unknown word of "maths Thursday nites 6-8".
   const lacksTime = !hasAny(clause, 'time') && hasAny(piece, 'time') && !hasAny(piece, 'subject');
   if ((lacksClass || lacksTime) && !hasVerb && !is(piece[0], ...SEPARATORS)) return true;
+  if (hasAny(clause, 'drop', 'move') && is(piece[0], 'target')) return true;
   if (hasAny(clause, 'move')) return !hasVerb && !hasAny(piece, 'subject');
   if (hasAny(clause, 'newSubject'))
     return !is(piece[0], ...SEPARATORS) || !rolesIn(piece).includes('subject');

@@ -1,4 +1,5 @@
 import { compareText } from '../../../utils/collections';
+import { MAX_ROW_CREDITS } from '../../grades/rows';
 import type { Clause } from '../clauses/clause';
 import {
   forSubject,
@@ -65,8 +66,8 @@ export function readGrade(clause: Clause): Proposal[] {
   if (newTitle) clause.use(code);
   const subjects = takeSubjects(clause);
   const given = clause.take('credits')?.value ?? takeBareCredits(clause);
-  if (given !== undefined && given <= 0)
-    return refuse('outOfRange', 'Credits must be more than 0.');
+  if (given !== undefined && (given <= 0 || given > MAX_ROW_CREDITS))
+    return refuse('outOfRange', `Credits must be above 0, up to ${MAX_ROW_CREDITS}.`);
 
   const signs = [grade, given, semester, subjects[0], clause.has('got')].filter(Boolean);
   if (signs.length < 2 && !clause.has('gradeWord') && !(grade && newTitle && clause.has('at')))

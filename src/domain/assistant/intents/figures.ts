@@ -18,6 +18,7 @@ export function readTarget(clause: Clause): Proposal[] {
     'set',
     'add',
     'drop',
+    'move',
     'atLeast',
     'attendance',
     'overall',

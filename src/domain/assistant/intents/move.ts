@@ -26,6 +26,16 @@ function withDestination(facts: readonly Fact[]): readonly Fact[] {
   });
 }
 
+/** "To Saturday from tomorrow" says the same as "from tomorrow to Saturday". */
+function withOriginFirst(facts: readonly Fact[]): readonly Fact[] {
+  const to = facts.findIndex((fact) => is(fact, 'to'));
+  const from = facts.findIndex(
+    (fact, at) => at > to && is(fact, 'from') && is(facts[at + 1], 'day'),
+  );
+  if (to < 0 || from < 0) return facts;
+  return [...facts.slice(0, to), ...facts.slice(from), ...facts.slice(to, from)];
+}
+
 /** A weekday lies in the class's own week, if that day is still to come. */
 function destinationDate(day: SpokenDay, from: LocalDate, clause: Clause): LocalDate | undefined {
   if (!isBareWeekday(day)) return dateOf(day, clause, 'ahead');
@@ -36,7 +46,7 @@ function destinationDate(day: SpokenDay, from: LocalDate, clause: Clause): Local
 }
 
 export function readMove(clause: Clause): Proposal[] {
-  const facts = withDestination(clause.facts);
+  const facts = withOriginFirst(withDestination(clause.facts));
   const divide = facts.findIndex((fact) => is(fact, 'to'));
   const source = new Clause(divide < 0 ? facts : facts.slice(0, divide), clause.context);
   const destination = new Clause(divide < 0 ? [] : facts.slice(divide), clause.context);

@@ -24,6 +24,7 @@ function isBareQuestion(clause: Clause): boolean {
   return (
     !saysMore &&
     !clause.has('add', 'set') &&
+    clause.facts[0]?.word !== 'put' &&
     (namesDay || clause.has('gpa', 'attendance', 'next', 'schedule'))
   );
 }

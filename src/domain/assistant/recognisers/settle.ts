@@ -167,6 +167,9 @@ const capitalisedAsName: Rule = (fact, { near, lineHas }) => {
 
 /** "Is tomorrow a holiday" asks, with or without its question mark. */
 const leadingVerbAsQuestion: Rule = (fact, { near }) => {
+  const asksAboutSkipping =
+    /^(would|will)$/.test(fact.word) && is(near(1), 'missed') && near(1)?.word.endsWith('ing');
+  if (asksAboutSkipping) return [{ type: 'askMayI' }];
   const leads = !near(-1) && /^(is|are|was|were|does|did|will|has)$/.test(fact.word);
   return leads &&
     (is(near(1), 'day', 'subject', 'classes', 'campus') ||

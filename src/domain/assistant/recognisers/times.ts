@@ -33,7 +33,8 @@ const CLEAR_TIMES = [
   '{clock} {half}',
   '{clock} ~{letter} !{whole}',
   '{clock} oclock {half}?',
-  '{exact} hrs|h?',
+  '{exact} hrs?',
+  '{exact} h !{whole}',
   'noon|midday',
 ];
 const RANGE_ENDS = [...CLEAR_TIMES, '{clock} hrs?', '{clock} ~h ~{minute}?'];

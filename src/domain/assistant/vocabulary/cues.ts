@@ -19,7 +19,7 @@ export const CUE_PHRASES = {
     'was|were in|at|there',
   ],
   missed: [
-    'missed|miss|missing|mised|misd|missd|absent|abs|absences',
+    'missed|miss|missing|mised|misd|missd|absent|abs|absence|absences',
     'skipped|skip|skipping|skips|skiped|bunked|bunk|bunking|bunks|bunkd|ditched|ditch|skived|skive|cut|wagged|wag',
     'slept|sleep through|thru',
     'blew|bunked|skived off',
@@ -155,7 +155,7 @@ export const CUE_PHRASES = {
   askHowMany: ['how many|much more?'],
   askMayI: [
     'can|could|may|should|shall|must|cn i|we',
-    'ok|okay|safe|fine|alright|afford|possible to',
+    'ok|okay|safe|fine|alright|good|cool|afford|possible to',
     'ok|okay|safe|fine|alright if i',
     'what happens? if i',
     'if i',
@@ -213,10 +213,11 @@ export const CUE_PHRASES = {
     'thank you',
     'can|could you|u',
     'as well',
+    'for once',
     'which was|were|got',
     'i can',
     // Reasons change nothing in what is saved.
-    'overslept|sick|unwell|fever|headache|traffic|rain|tired',
+    'overslept|sick|unwell|fever|headache|tired',
     'was|felt|feeling ill',
     'woke up late',
   ],

@@ -45,7 +45,7 @@ function activityOf({ description, categories }: EventText): string {
 export function cluesIn(text: EventText): Clues {
   const { title, description, room } = text;
   const titleCode = codeIn(title, room);
-  const parts = splitTitle(title, titleCode);
+  const parts = splitTitle(title, titleCode, room);
   const course = titleCode && parts.name ? undefined : courseLine(text, parts.name);
   const code = titleCode || (course?.code ?? '') || codeIn(fieldIn(description, 'code'));
   const name =

@@ -9,9 +9,18 @@ const TIMES = /\d\d?[:.h]\d\d ?(?:[ap]m)? ?[-–] ?\d\d?[:.h]\d\d(?: ?[ap]m)?/gi
 const COHORT_LINES = /^[A-Z]+-?[\d.]+ *\n/gm;
 const SECTION = /(?:[-_/](?:[A-Z]?\d[A-Z\d]{0,3}|[A-Z])\b)*[-_./]?/.source;
 const DASHED_ASIDE = /\s-(\S[^-]*)-(?=\s|$)/g;
+const SLASHED_WORD = /\/(\p{L}+|\|)/gu;
 const KIND_LETTER = /[([]([LTP])[)\]]/;
-const KIND_OF_LETTER: Partial<Record<string, string>> = { L: 'lecture', T: 'tutorial', P: 'lab' };
+const KIND_OF_LETTER: Partial<Record<string, string>> = {
+  L: 'lecture',
+  T: 'tutorial',
+  P: 'lab',
+  V: 'lecture',
+  Ü: 'tutorial',
+};
 
+/** German timetables put Vorlesung or Übung first, as one letter. */
+const GERMAN_KIND_LETTER = /^([VÜ]) (?=\p{Lu})/u;
 const MAX_TAG_LENGTH = 4;
 
 type WordTest = (word: string) => boolean;
@@ -56,8 +65,18 @@ export function basesOf(name: string): string[] {
   ];
 }
 
-function withoutDetails(title: string, code: string): string {
-  const details = [fieldIn(title, 'room'), fieldIn(title, 'staff'), groupIn(title)].filter(Boolean);
+function asKindWord(_: string, letter: string): string {
+  return `${CUT}${KIND_OF_LETTER[letter] ?? ''}${CUT}`;
+}
+
+function withoutDetails(title: string, code: string, room: string): string {
+  const [numberedRoom = ''] = /^[^,/–-]{2,}\d[^,/–-]*/.exec(room) ?? [];
+  const details = [
+    numberedRoom.trim(),
+    fieldIn(title, 'room'),
+    fieldIn(title, 'staff'),
+    groupIn(title),
+  ].filter(Boolean);
   // A code has no sign that a pattern would misread. Its section may follow: "CPEN 312-201".
   const uncoded = code ? title.replace(new RegExp(`${code}${SECTION}`, 'g'), CUT) : title;
   return details
@@ -66,7 +85,11 @@ function withoutDetails(title: string, code: string): string {
     .replace(TIMES, CUT)
     .replace(COHORT_LINES, '')
     .replace(DASHED_ASIDE, `${CUT}$1${CUT}`)
-    .replace(KIND_LETTER, (_, letter: string) => `${CUT}${KIND_OF_LETTER[letter] ?? ''}${CUT}`)
+    .replace(KIND_LETTER, asKindWord)
+    .replace(GERMAN_KIND_LETTER, asKindWord)
+    .replace(SLASHED_WORD, (slashed, word: string) =>
+      wordsOf(word).every(describesClass) ? CUT + word : slashed,
+    )
     .replace(/\n/g, CUT)
     .replace(/\s+/g, ' ');
 }
@@ -79,9 +102,13 @@ function withBrackets(name: string, before: string, after: string): string {
 }
 
 /** Divides a title into the subject's name, which may be missing, and what it says of the class. */
-export function splitTitle(title: string, code: string): { name: string; notes: string } {
+export function splitTitle(
+  title: string,
+  code: string,
+  room = '',
+): { name: string; notes: string } {
   // Parts are at the even places, and the separators between them at the odd ones.
-  const pieces = withoutDetails(title, code).split(SEPARATOR);
+  const pieces = withoutDetails(title, code, room).split(SEPARATOR);
   const words = pieces.map(wordsOf);
   const first = words.findIndex((part) => !isAllNotes(part, describesClass));
   if (first === -1) return { name: '', notes: pieces.join('') };
