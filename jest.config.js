@@ -7,6 +7,7 @@ const UNTRANSPILED_PACKAGES = [
   '@gorhom',
   '@noble',
   '@preeternal',
+  'd3-dsv',
   'uuid',
 ];
 

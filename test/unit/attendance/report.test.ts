@@ -1,5 +1,5 @@
+import { csvParse } from 'd3-dsv';
 import fc from 'fast-check';
-import { parse } from 'papaparse';
 import { reportCsv } from '../../../src/domain/attendance/report/csv';
 import { reportPage } from '../../../src/domain/attendance/report/page';
 import { standingsOf } from '../../../src/domain/attendance/standing';
@@ -29,7 +29,7 @@ function reportWith({ name = 'Physics', note = 'Debate' } = {}) {
   const standings = standingsOf(timetable, at(TODAY));
   const context = { semester, defaultTargetPct: 75, today: TODAY, formatTime: (time) => time };
   return {
-    rows: parse(reportCsv(standings), { header: true }).data,
+    rows: csvParse(reportCsv(standings).replace(/^\ufeff/, '')),
     page: reportPage(standings, context),
   };
 }

@@ -1,4 +1,4 @@
-import { unparse } from 'papaparse';
+import { csvFormatRow } from 'd3-dsv';
 import { KIND_LABELS } from '../../../constants/classKinds';
 import { compareText } from '../../../utils/collections';
 import { tallyOfEntry } from '../counting';
@@ -28,8 +28,11 @@ type Row = Partial<Record<(typeof COLUMNS)[number], string | number | null>> & {
 
 /** Without it, Excel misreads every name that is not in ASCII. */
 const BYTE_ORDER_MARK = '\ufeff';
-/** Papa Parse's own pattern lets a formula through if it has a second line. */
-const FORMULA = /^[=+\-@\t\r]/;
+
+/** A spreadsheet would run text that starts with one of these signs as a formula. */
+function asCell(value: Row[keyof Row]): string {
+  return String(value ?? '').replace(/^[=+\-@\t\r]/, "'$&");
+}
 
 function classRow(entry: RegisterEntry, { excusedPolicy }: Standing): Row {
   const { portal, own } = entry;
@@ -63,5 +66,6 @@ export function reportCsv(standings: readonly Standing[]): string {
   const data = standings
     .flatMap(subjectRows)
     .sort((a, b) => compareText(a.Date, b.Date) || compareText(a.Start ?? '', b.Start ?? ''));
-  return BYTE_ORDER_MARK + unparse({ fields: [...COLUMNS], data }, { escapeFormulae: FORMULA });
+  const rows = data.map((row) => COLUMNS.map((column) => asCell(row[column])));
+  return BYTE_ORDER_MARK + [[...COLUMNS], ...rows].map(csvFormatRow).join('\r\n');
 }
