@@ -12,6 +12,7 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 const shared = {
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   moduleNameMapper: { '^@leeway/protocol/(.*)$': '<rootDir>/protocol/src/$1.ts' },
 };
@@ -37,6 +38,7 @@ module.exports = {
       ...shared,
       displayName: 'unit',
       testEnvironment: 'node',
+      transform: { '\\.(mjs|js|tsx?)$': 'babel-jest' },
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
     },
     screensOn('android'),
